@@ -1,0 +1,38 @@
+import { z } from 'zod';
+
+import { rankSchema } from './ranks';
+
+export const COMPETENCIES = [
+  'Readiness',
+  'Leadership',
+  'Personnel',
+  'Incident command',
+  'Safety and wellness',
+  'Ethics',
+  'Training',
+  'Policy and change',
+  'Community',
+] as const;
+export type Competency = (typeof COMPETENCIES)[number];
+
+export const QUESTION_KINDS = [
+  'opening',
+  'behavioral',
+  'personnel',
+  'tactical',
+  'ethics',
+  'policy',
+  'closing',
+] as const;
+export type QuestionKind = (typeof QUESTION_KINDS)[number];
+
+export const questionSchema = z.strictObject({
+  id: z.string(),
+  rank: rankSchema,
+  competency: z.enum(COMPETENCIES),
+  kind: z.enum(QUESTION_KINDS),
+  text: z.string(),
+  followUps: z.array(z.string()).length(3),
+  lookFors: z.array(z.string()).min(4).max(6),
+});
+export type Question = z.infer<typeof questionSchema>;
