@@ -53,3 +53,6 @@ export interface FileSharer {
   /** Removes the copies that sharing left in the cache. */
   clear(): Promise<void>;
 }
+
+/** A grade that did not come, with the reason in words for the user. */
+export class GradeFailure extends Error {}

@@ -1,0 +1,5 @@
+export { randomUUID as newId } from 'expo-crypto';
+
+export function nowStamp(): string {
+  return new Date().toISOString();
+}
