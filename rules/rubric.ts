@@ -1,3 +1,4 @@
+import { PACE_BAND } from './delivery';
 import type { Rank } from './ranks';
 
 export const DIMENSIONS = ['structure', 'substance', 'alignment', 'presence', 'delivery'] as const;
@@ -8,12 +9,18 @@ export interface DimensionRubric {
   summary: string;
   /** What levels 1 to 5 sound like. */
   levels: readonly [string, string, string, string, string];
+  /** How the level is reached, for candidates. */
+  method: string;
 }
+
+/** Delivery loses a level above each of these rates, in fillers per 100 words. */
+export const FILLER_STEPS = [3, 6, 10] as const;
 
 export const RUBRIC: Record<Dimension, DimensionRubric> = {
   structure: {
     title: 'Structure',
     summary: 'Whether a listener can follow the answer from start to close.',
+    method: 'The grader listens for an opening position, steps in order and a clear close.',
     levels: [
       'Thoughts come in no order, and the answer trails off.',
       'Some points connect, but the answer jumps around or circles back.',
@@ -25,6 +32,8 @@ export const RUBRIC: Record<Dimension, DimensionRubric> = {
   substance: {
     title: 'Substance',
     summary: 'How much of what a board listens for is really said.',
+    method:
+      'Each point that a board listens for counts only when the grader can point to the words that make it.',
     levels: [
       'Slogans only, or an unsafe course of action.',
       'One or two right ideas, with most of what matters missing.',
@@ -36,6 +45,7 @@ export const RUBRIC: Record<Dimension, DimensionRubric> = {
   alignment: {
     title: 'Alignment',
     summary: 'Whether it answers this question, from the rank you are testing for.',
+    method: 'The grader listens for the duties of the rank you are testing for.',
     levels: [
       'Off the question, or against an officer’s duty.',
       'On the question, but answered from well below the rank.',
@@ -47,6 +57,7 @@ export const RUBRIC: Record<Dimension, DimensionRubric> = {
   presence: {
     title: 'Presence',
     summary: 'Ownership and composure, judged from wording alone.',
+    method: 'First-person decisions raise it. Hedging, blame and handing the decision away lower it.',
     levels: [
       'Evades the decision or blames others.',
       'Mostly hedges, or hands the decision to someone else.',
@@ -58,6 +69,7 @@ export const RUBRIC: Record<Dimension, DimensionRubric> = {
   delivery: {
     title: 'Delivery',
     summary: 'Measured pace, fillers and how concise the wording is.',
+    method: `It starts at 5 and loses a level above each of ${FILLER_STEPS.join(', ')} fillers per 100 words, and one for a pace outside ${PACE_BAND.slow} to ${PACE_BAND.fast} words a minute.`,
     levels: [
       'Hard to follow for fillers, repeats or pace.',
       'Fillers, padding or pace get in the way.',
