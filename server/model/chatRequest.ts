@@ -1,10 +1,21 @@
 import { zodResponseFormat } from 'openai/helpers/zod';
 import type { ChatCompletionCreateParamsNonStreaming } from 'openai/resources/chat/completions';
+import type { ResponseFormatJSONSchema } from 'openai/resources/shared';
+import type { z } from 'zod';
 
 import type { Settings } from '../settings';
 import type { ModelCall } from './types';
 
 export type ChatRequest = ChatCompletionCreateParamsNonStreaming;
+
+const formats = new WeakMap<z.ZodType, ResponseFormatJSONSchema>();
+
+/** Converting a schema is the slowest part of building a request, so each is converted once. */
+function formatOf(schema: z.ZodType): ResponseFormatJSONSchema {
+  const format = formats.get(schema) ?? zodResponseFormat(schema, 'reply');
+  formats.set(schema, format);
+  return format;
+}
 
 /** Adds to the first message, which holds the instructions. Later ones hold the answer, which is data. */
 export function withInstruction<T>(call: ModelCall<T>, instruction: string): ModelCall<T> {
@@ -16,7 +27,7 @@ export function withInstruction<T>(call: ModelCall<T>, instruction: string): Mod
 
 /** The body of a chat completion request, in the dialect that the operator's settings describe. */
 export function toChatRequest<T>(call: ModelCall<T>, settings: Settings): ChatRequest {
-  const schemaFormat = zodResponseFormat(call.schema, 'reply');
+  const schemaFormat = formatOf(call.schema);
   const request: ChatRequest = {
     model: settings.MODEL_NAME,
     messages: call.messages,
