@@ -88,8 +88,8 @@ export function startRun(hints: string[], listener: RunListener): Run {
       if (openedAt === null && errors.length === 0) return abandonAfter(END_TIMEOUT_MS);
       noteHealth();
       const report = release(false);
-      // If that error and end were the last run's, this one is still opening the microphone.
-      if (!report.opened) run.abort();
+      // An `end` this early may be the last run's, with this one still holding the microphone.
+      if (!healthy) run.abort();
       listener.onClose(report);
     },
   });
