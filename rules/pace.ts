@@ -8,13 +8,8 @@ export function markPace(marks: readonly number[], atMs: number, words: number):
   return [...earlier.map((total) => Math.min(total, words)), words];
 }
 
-export interface PacePoint {
-  seconds: number;
-  wpm: number;
-}
-
-/** The pace of each interval. A short last interval joins the one before it. */
-export function paceThrough(marks: readonly number[], spokenMs: number): PacePoint[] {
+/** Words per minute in each interval. A short last interval joins the one before it. */
+export function paceThrough(marks: readonly number[], spokenMs: number): number[] {
   const count = Math.round(spokenMs / INTERVAL_MS);
   const total = marks.at(-1) ?? 0;
   return Array.from({ length: count }, (_, index) => {
@@ -22,6 +17,6 @@ export function paceThrough(marks: readonly number[], spokenMs: number): PacePoi
     const endMs = isLast ? spokenMs : (index + 1) * INTERVAL_MS;
     const before = index === 0 ? 0 : (marks[index - 1] ?? total);
     const words = (isLast ? total : (marks[index] ?? total)) - before;
-    return { seconds: endMs / 1000, wpm: (words * 60_000) / (endMs - index * INTERVAL_MS) };
+    return (words * 60_000) / (endMs - index * INTERVAL_MS);
   });
 }

@@ -72,7 +72,7 @@ export async function readTables(store: KeyValueStore): Promise<Loaded> {
 }
 
 export function writeRow<Name extends TableName>(
-  store: KeyValueStore,
+  store: Pick<KeyValueStore, 'setItem'>,
   table: Name,
   id: string,
   data: Rows[Name],

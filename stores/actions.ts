@@ -87,7 +87,13 @@ export function createActions({ change, store }: Records): Actions {
         if (attempt) await save('attempts', id, queueAttempt(attempt));
       }),
 
-    deleteAttempt: (id) => change((_, { remove }) => remove(['attempts', id], ['scores', id], ['work', id])),
+    deleteAttempt: (id) =>
+      change(async ({ attempts, panels }, { save, remove }) => {
+        // A panel's place is rebuilt from its attempts, so it is written down before one goes.
+        const panel = panels.get(attempts.get(id)?.panelId ?? '');
+        if (panel) await save('panels', panel.id, panel);
+        await remove(['attempts', id], ['scores', id], ['work', id]);
+      }),
 
     startPanel: ({ rank, ...options }) =>
       change(async ({ panels }, { save }) => {
