@@ -47,11 +47,15 @@ const NEW_TOPIC = new RegExp(
     "you know|i mean|i think|i guess|i believe|i feel|i would say|i'd say|let me|let's|here's|thank you|number",
     "what|how|why|that's|that (?:is|was|would be)|those are|this (?:is|was)|one (?:of|thing|time|example)",
     'for (?:me|example|instance)|to (?:me|answer|sum|summarize|wrap|start)|as (?:far|an?)|with that|going back',
-    'in (?:this|my|terms|closing|summary|conclusion|short)|at the end|there (?:was|are)|another',
-    '(?:the|my) (?:first|second|third|next|last|other|main|biggest|way|thing|bottom|answer|approach|name)',
+    'in (?:this|my|terms|closing|summary|conclusion|short)|at the end|there was|another|now|if',
+    '(?:the|my) (?:first|second|third|next|last|other|main|biggest|way|thing|bottom|answer|approach|name|lesson|point|key|goal|plan)',
     String.raw`(?:\S+ ){1,4}ago|last (?:year|summer|winter|month)|back (?:in|when)|when i|once i`,
   ].join('|')})(?: |$)`,
 );
+
+const OWN_PLAN = /^(?:(?:i|we)(?:'d|'ll| would| will| try| want| always)|i'm (?:not )?(?:going|gonna)) /;
+const statesFact = (word: string): boolean =>
+  isBe(word) || isNegation(word) || /^(?:has|no|only)$/.test(word);
 
 /** Ordinary for degree, purpose and consequence. A filler where it opens, resumes or trails off. */
 function so({ before, after, prev, next }: Context): boolean {
@@ -64,7 +68,9 @@ function so({ before, after, prev, next }: Context): boolean {
   if (before.every(isBreak) || prev === 'so' || (isBreak(first) && first !== 'no')) return false;
   if (first === 'that' || isAdjective(next) || clause.slice(1, 5).some(showsPurpose)) return true;
   if (isBreak(prev) || prev === 'know' || prev === 'right') return false;
-  return !before.slice(0, 4).some(announcesAnswer);
+  if (before.slice(0, 4).some(announcesAnswer)) return false;
+  // A plan or a hesitation is a consequence only just after a fact: "he is new so I would help him".
+  return isHesitation(next) || OWN_PLAN.test(clause.join(' ')) ? before.slice(1, 5).some(statesFact) : true;
 }
 
 const takesLike = anyOf(
@@ -76,10 +82,13 @@ const isLikingAdverb = anyOf('really also always actually personally still do di
 const isIntensifier = anyOf(
   'really super just totally literally actually very pretty maybe almost completely kind',
 );
+const invitesComparison = anyOf('treat(?:s|ed|ing)? handled? come came');
+const isQuantity = anyOf('some more all you people every(?:one|body)?');
+const startsThing = (word: string): boolean => isArticle(word) || isObject(word) || isQuantity(word);
 const opensClause = anyOf("if when what what's how why where do are");
 
 /** Ordinary as a verb, a comparison or "such as". A filler before a quote, a rough figure or a fresh start. */
-function like({ prev2, prev, next, next2 }: Context): boolean {
+function like({ before, prev2, prev, next, next2 }: Context): boolean {
   if (isSubject(next) && /^(?:said|mentioned|say|told)$/.test(next2)) return true;
   if (takesLike(prev)) return true;
   if (isHesitation(next) || next === 'like' || (next === 'you' && next2 === 'know')) return false;
@@ -87,17 +96,20 @@ function like({ prev2, prev, next, next2 }: Context): boolean {
   const verbFollows = isPlainVerb(next) || isPastVerb(next) || isIntensifier(next);
   if (verbFollows) return false;
   const liker = isLikingAdverb(prev) ? prev2 : prev;
-  if (isLiker(liker) || isModal(liker) || isNegation(liker)) return true;
+  if (isLiker(liker) || isNegation(liker)) return true;
+  if (isModal(liker)) return startsThing(next) || isPreposition(next) || isBe(next);
+  if (isBe(prev) && before.slice(1, 5).includes('what')) return true;
   if (isBreak(prev) || isConjunction(prev) || isArticle(prev) || prev === 'like') return false;
   if (prev === 'know' || prev === 'mean' || isNumber(next) || isBreak(next)) return false;
-  if (prev === 'to') return isObject(next) || next === 'you';
+  if (prev === 'to') return isObject(next) || next === 'you' || next === 'each';
+  if (before.slice(1, 4).some(invitesComparison)) return true;
   if (isPreposition(prev) || /^(?:ha[ds]|have|got|get|took|need)$/.test(prev)) return false;
   if (isArticle(next) && (isNumber(next2) || isIntensifier(next2))) return false;
   if (isBe(prev))
     return prev2 !== 'there' && (isArticle(next) || isObject(next) || /^(?:any|family)$/.test(next));
   // "Treat it like it is real" compares, where "it is bad like it is real" starts again.
   if (isSubject(next)) return isObject(prev) || prev === 'just' || /^(?:train|play|practice)/.test(prev);
-  return !opensClause(next);
+  return !opensClause(next) && !isPreposition(next);
 }
 
 const picksType = anyOf(
@@ -107,7 +119,7 @@ const pointsAtType = anyOf('that this a these those');
 const isPresentVerb = anyOf(
   'goes makes gets takes gives helps shows sets leads brings ties depends comes puts tells',
 );
-const isTypeNoun = anyOf('guy person thing stuff leader officer boss');
+const isTypeNoun = anyOf('guy person thing stuff leader officer boss call situation day deal problem');
 
 /** Ordinary where it means "type of". A filler where it hedges. */
 function kindOf({ prev, next, next2 }: Context): boolean {
@@ -119,7 +131,7 @@ function kindOf({ prev, next, next2 }: Context): boolean {
 }
 
 const embedsKnowing = anyOf(
-  "as do don't did if once until unless when before sure let lets letting how more way now",
+  "as do don't did if once until unless when before sure let lets letting how more now",
 );
 const isKnown = anyOf('your about exactly them him everything nothing');
 const isYou = anyOf("you(?:'.+)? your");
@@ -128,6 +140,8 @@ const isYou = anyOf("you(?:'.+)? your");
 function youKnow({ before, after, prev2, prev, next, next2 }: Context): boolean {
   if (next === prev || /^what (?:i mean|i'm saying)/.test(after.join(' '))) return false;
   if (prev === 'do' && (isModal(prev2) || isSubject(prev2) || prev2 === 'to')) return false;
+  if (/^(?:(?:that|this|only) way|(?:most|some|many|all) of|you think)$/.test(`${prev2} ${prev}`))
+    return true;
   if (embedsKnowing(prev)) return !isHesitation(next);
   if (isHesitation(prev) || isPreposition(prev) || isArticle(prev) || isBe(prev)) return false;
   if (isKnown(next)) return true;
