@@ -11,6 +11,8 @@ export default {
   presets: [require('nativewind/preset')],
   // Colors follow the system through variables. The default, `media`, throws under the web dev server.
   darkMode: 'class',
+  // React Native for Web brings its own reset.
+  corePlugins: { preflight: false },
   theme: {
     colors: { transparent: 'transparent', ...mapValues(PALETTES.light, (_, name) => `var(--${name})`) },
     fontFamily: FONTS,

@@ -1,6 +1,7 @@
+import { useNavigation } from 'expo-router';
 import orderBy from 'lodash/orderBy';
 import memoize from 'memoize-one';
-import { useState } from 'react';
+import { useCallback, useState, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
 import { useCore } from '@/contexts/CoreContext';
@@ -37,12 +38,25 @@ const storiesOf = memoize((stories: Tables['stories']) =>
   orderBy([...stories.values()], 'updatedAt', 'desc'),
 );
 
+/** A covered screen catches up when it is uncovered, so a save or a grade redraws only what is in view. */
 export function useEntries(): Entry[] {
+  const { store } = useCore().records;
   const online = useOnline();
-  const attempts = useRecords((state) => state.attempts);
-  const scores = useRecords((state) => state.scores);
-  const panels = useRecords((state) => state.panels);
-  return entriesOf(attempts, scores, panels, online);
+  const navigation = useNavigation();
+  const subscribe = useCallback(
+    (look: () => void) => {
+      const stops = [
+        store.subscribe(() => navigation.isFocused() && look()),
+        navigation.addListener('focus', look),
+      ];
+      return () => stops.forEach((stop) => stop());
+    },
+    [store, navigation],
+  );
+  return useSyncExternalStore(subscribe, () => {
+    const { attempts, scores, panels } = store.getState();
+    return entriesOf(attempts, scores, panels, online);
+  });
 }
 
 export function useGradedEntries(): GradedEntry[] {

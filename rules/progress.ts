@@ -64,7 +64,7 @@ export const TREND_DAYS = 30;
 /** The mean overall score of each local date in the last 30 that has one, oldest first. */
 export function dailyTrend(
   graded: readonly GradedEntry[],
-  today: Date,
+  today: Date | number,
 ): { daysAgo: number; value: number }[] {
   const age = ({ attempt }: Entry): number => Math.max(0, differenceInCalendarDays(today, attempt.createdAt));
   const recent = takeWhile(graded, (entry) => age(entry) < TREND_DAYS);

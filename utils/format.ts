@@ -10,8 +10,8 @@ export function formatDate(date: Date | string): string {
   return format(date, new Date(date).getFullYear() === new Date().getFullYear() ? 'MMM d' : 'MMM d, yyyy');
 }
 
-export function formatMoment(stamp: string): string {
-  const day = ['Today', 'Yesterday'][differenceInCalendarDays(new Date(), stamp)] ?? formatDate(stamp);
+export function formatMoment(stamp: string, today: number): string {
+  const day = ['Today', 'Yesterday'][differenceInCalendarDays(today, stamp)] ?? formatDate(stamp);
   return `${day}, ${format(stamp, 'h:mm a')}`;
 }
 

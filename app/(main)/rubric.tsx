@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { FoldCard } from '@/components/shared/FoldCard';
 import { Level } from '@/components/shared/Level';
+import { BelowFold } from '@/components/ui/BelowFold';
 import { Card, Inset, Spread } from '@/components/ui/Card';
 import { Copy, Heading } from '@/components/ui/Copy';
 import { Note, Point } from '@/components/ui/Note';
@@ -47,34 +48,36 @@ export default function RubricPage(): ReactNode {
           </FoldCard>
         ))}
 
-        <Heading kind="subtitle">What each rank adds</Heading>
-        {RANKS.map((rank) => (
-          <FoldCard
-            key={rank}
-            title={RANK_TITLES[rank]}
-            summary={RANK_EXPECTATIONS[rank].scope}
-            startOpen={rank === ownRank}
-          >
-            {RANK_EXPECTATIONS[rank].expectations.map((text) => (
-              <Point key={text} icon="chevron-up-circle-outline" ink="primary" text={text} />
-            ))}
-          </FoldCard>
-        ))}
+        <BelowFold>
+          <Heading kind="subtitle">What each rank adds</Heading>
+          {RANKS.map((rank) => (
+            <FoldCard
+              key={rank}
+              title={RANK_TITLES[rank]}
+              summary={RANK_EXPECTATIONS[rank].scope}
+              startOpen={rank === ownRank}
+            >
+              {RANK_EXPECTATIONS[rank].expectations.map((text) => (
+                <Point key={text} icon="chevron-up-circle-outline" ink="primary" text={text} />
+              ))}
+            </FoldCard>
+          ))}
 
-        <Card title="What caps a score">
-          {CAPS.map(({ title, text }) => (
-            <Inset key={title}>
-              <Copy kind="label">{title}</Copy>
-              <Copy kind="detail">{text}</Copy>
-            </Inset>
-          ))}
-        </Card>
-        <Card title="What never costs points">
-          {NEVER_MARKED_DOWN.map((text) => (
-            <Point key={text} icon="checkmark-circle-outline" ink="success" text={text} />
-          ))}
-        </Card>
-        <Note text={DISCLAIMER} />
+          <Card title="What caps a score">
+            {CAPS.map(({ title, text }) => (
+              <Inset key={title}>
+                <Copy kind="label">{title}</Copy>
+                <Copy kind="detail">{text}</Copy>
+              </Inset>
+            ))}
+          </Card>
+          <Card title="What never costs points">
+            {NEVER_MARKED_DOWN.map((text) => (
+              <Point key={text} icon="checkmark-circle-outline" ink="success" text={text} />
+            ))}
+          </Card>
+          <Note text={DISCLAIMER} />
+        </BelowFold>
       </Body>
     </Screen>
   );

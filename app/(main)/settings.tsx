@@ -7,6 +7,7 @@ import { TargetTime } from '@/components/settings/TargetTime';
 import { FoldCard } from '@/components/shared/FoldCard';
 import { Notices } from '@/components/shared/Notices';
 import { RankChoice } from '@/components/shared/RankChoice';
+import { BelowFold } from '@/components/ui/BelowFold';
 import { Button } from '@/components/ui/Button';
 import { Confirm } from '@/components/ui/Confirm';
 import { Heading } from '@/components/ui/Copy';
@@ -27,19 +28,21 @@ export default function SettingsPage(): ReactNode {
         <RankChoice value={settings.rank} onChange={(rank) => change.run(() => ({ rank }))} />
         <SaveFailure when={change.failed} />
         <TargetTime />
-        <FillerList />
-        <ExportCard />
-        <FoldCard title="About and disclaimer" summary={`Next Bugle ${Constants.expoConfig?.version}`}>
-          <Notices />
-        </FoldCard>
-        <Confirm
-          title="Delete all data?"
-          text="Every answer, score, panel, story and setting will be removed from this phone. This cannot be undone. Your purchase is kept."
-          action="Delete everything"
-          onConfirm={deleteAll}
-        >
-          {(ask) => <Button look="danger" icon="trash-outline" label="Delete all data" onPress={ask} />}
-        </Confirm>
+        <BelowFold>
+          <FillerList />
+          <ExportCard />
+          <FoldCard title="About and disclaimer" summary={`Next Bugle ${Constants.expoConfig?.version}`}>
+            <Notices />
+          </FoldCard>
+          <Confirm
+            title="Delete all data?"
+            text="Every answer, score, panel, story and setting will be removed from this phone. This cannot be undone. Your purchase is kept."
+            action="Delete everything"
+            onConfirm={deleteAll}
+          >
+            {(ask) => <Button look="danger" icon="trash-outline" label="Delete all data" onPress={ask} />}
+          </Confirm>
+        </BelowFold>
       </Body>
     </Screen>
   );

@@ -1,15 +1,19 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
 
 import { Copy } from '@/components/ui/Copy';
 import { Glyph } from '@/components/ui/Glyph';
 
-/** Reanimated holds it still when the system asks for reduced motion. */
+const PULSE = {
+  animationName: { to: { transform: [{ scale: 1.2 }] } },
+  animationDuration: 600,
+  animationDirection: 'alternate',
+  animationIterationCount: 'infinite',
+} satisfies CSSAnimationProperties;
+
 function Halo(): ReactNode {
-  const scale = useSharedValue(1);
-  useEffect(() => scale.set(withRepeat(withTiming(1.2, { duration: 600 }), -1, true)), [scale]);
-  const pulse = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  const pulse = useReducedMotion() ? undefined : PULSE;
   return (
     <View className="absolute">
       <Animated.View style={pulse}>

@@ -26,14 +26,19 @@ export function SubmitControls({
   session: AnswerSession;
   onSaved?(attemptId: string): void;
 }): ReactNode {
-  const [tried, setTried] = useState<Intent | null>(null);
-  const blocked = useAnswer(session, ({ work }) => tried && objection(tried, work.answerText));
+  const [refused, setRefused] = useState<{ text: string; reason: string } | null>(null);
+  // The reason goes at the next edit, which gives its room back to the keyboard.
+  const blocked = useAnswer(session, ({ work }) =>
+    work.answerText === refused?.text ? refused.reason : null,
+  );
   const trouble = useAnswer(session, (state) => state.trouble);
   const finish = useTask(session.finish, onSaved);
 
   function submit(intent: Intent): void {
-    setTried(intent);
-    if (!objection(intent, session.store.getState().work.answerText)) finish.run(intent);
+    const text = session.store.getState().work.answerText;
+    const reason = objection(intent, text);
+    if (reason) setRefused({ text, reason });
+    else finish.run(intent);
   }
 
   return (

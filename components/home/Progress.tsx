@@ -1,6 +1,6 @@
 import { subDays } from 'date-fns/subDays';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { QUESTIONS_BY_RANK } from '@/assets/questions';
 import { AttemptCard } from '@/components/shared/AttemptCard';
@@ -11,6 +11,7 @@ import { Card, Spread } from '@/components/ui/Card';
 import { Heading } from '@/components/ui/Copy';
 import { Empty } from '@/components/ui/Empty';
 import { useEntries, useGradedEntries } from '@/hooks/useRecords';
+import { useToday } from '@/hooks/useToday';
 import { averagesOf, dailyTrend, suggestQuestion, TREND_DAYS, type GradedEntry } from '@/rules/progress';
 import type { Rank } from '@/rules/ranks';
 import { describeTrend, formatDate, plural } from '@/utils/format';
@@ -21,7 +22,7 @@ import { Shortcut } from './Shortcut';
 const RECENT_ANSWERS = 5;
 
 function MonthTrend({ graded }: { graded: GradedEntry[] }): ReactNode {
-  const today = new Date();
+  const today = useToday();
   const days = dailyTrend(graded, today);
   return (
     <Card title={`Last ${TREND_DAYS} days`}>
@@ -40,7 +41,7 @@ function MonthTrend({ graded }: { graded: GradedEntry[] }): ReactNode {
   );
 }
 
-export function Progress({ rank }: { rank: Rank }): ReactNode {
+export const Progress = memo(function Progress({ rank }: { rank: Rank }): ReactNode {
   const entries = useEntries();
   const graded = useGradedEntries();
   const averages = averagesOf(graded);
@@ -91,4 +92,4 @@ export function Progress({ rank }: { rank: Rank }): ReactNode {
       ))}
     </>
   );
-}
+});

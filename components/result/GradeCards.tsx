@@ -7,6 +7,7 @@ import { FoldCard } from '@/components/shared/FoldCard';
 import { Level } from '@/components/shared/Level';
 import { ScoreDial } from '@/components/shared/ScoreDial';
 import { Bar } from '@/components/ui/Bar';
+import { BelowFold } from '@/components/ui/BelowFold';
 import { Card, Spread } from '@/components/ui/Card';
 import { Copy } from '@/components/ui/Copy';
 import type { Score } from '@/rules/records';
@@ -90,7 +91,9 @@ export function GradeCards({ score, last }: Grades): ReactNode {
         </Copy>
       </Card>
       <FoldCard title="What to change" startOpen>
-        <Advice score={score} />
+        <BelowFold>
+          <Advice score={score} />
+        </BelowFold>
       </FoldCard>
     </>
   );

@@ -4,6 +4,7 @@ import { LinkCard } from '@/components/ui/Card';
 import { Copy } from '@/components/ui/Copy';
 import { GlyphDisc } from '@/components/ui/Glyph';
 import { Tag, Tags } from '@/components/ui/Tag';
+import { useToday } from '@/hooks/useToday';
 import type { Entry, Measure } from '@/rules/progress';
 import { RANK_TITLES } from '@/rules/ranks';
 import { RUBRIC } from '@/rules/rubric';
@@ -20,6 +21,7 @@ export function AttemptCard({
   score,
   measure = 'overall',
 }: Entry & { measure?: Measure }): ReactNode {
+  const today = useToday();
   const { title, icon, tone } = STANDINGS[standing];
   return (
     <LinkCard
@@ -32,7 +34,7 @@ export function AttemptCard({
         {attempt.followUpText ?? attempt.questionText}
       </Copy>
       <Copy kind="caption" ink="muted">
-        {RANK_TITLES[attempt.rank]} · {formatMoment(attempt.createdAt)}
+        {RANK_TITLES[attempt.rank]} · {formatMoment(attempt.createdAt, today)}
       </Copy>
       <Tags>
         {score && (

@@ -6,9 +6,9 @@ import { Glyph, type GlyphName } from './Glyph';
 import type { Ink } from './tones';
 
 const LOOKS = {
-  primary: { box: 'min-h-[52px] bg-primary px-4', ink: 'on-fill' },
-  secondary: { box: 'min-h-[52px] bg-divider px-4', ink: 'ink' },
-  danger: { box: 'min-h-[52px] bg-danger px-4', ink: 'on-fill' },
+  primary: { box: 'min-h-[52px] bg-primary px-2', ink: 'on-fill' },
+  secondary: { box: 'min-h-[52px] bg-divider px-2', ink: 'ink' },
+  danger: { box: 'min-h-[52px] bg-danger px-2', ink: 'on-fill' },
   tinted: { box: 'min-h-11 bg-primary-tint px-4', ink: 'primary' },
   link: { box: 'min-h-11 min-w-11', ink: 'primary' },
   dangerLink: { box: 'min-h-11 min-w-11', ink: 'danger' },
@@ -31,7 +31,7 @@ export function Button({ label, onPress, look = 'primary', icon, disabled, grow 
       role="button"
       disabled={disabled}
       onPress={() => onPress()}
-      className={`max-w-full shrink flex-row items-center justify-center gap-2 rounded-lg py-2 active:opacity-70 ${box} ${grow ? 'grow' : ''} ${disabled ? 'opacity-60' : ''}`}
+      className={`max-w-full shrink flex-row items-center justify-center gap-2 rounded-lg py-2 active:opacity-70 ${box} ${grow ? 'grow basis-[8rem]' : ''} ${disabled ? 'opacity-60' : ''}`}
     >
       {icon && <Glyph name={icon} size={20} ink={ink} />}
       <Copy kind="strong" ink={ink} className="shrink text-center">

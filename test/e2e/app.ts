@@ -3,12 +3,10 @@ import { test as base, expect } from '@playwright/test';
 import { sampleBrowserState } from '@/dev/sample/browserState';
 import { replaceRecognizer } from '@/dev/standIns/browserRecognizer';
 
-import { APP_URL } from './addresses';
-
 export { expect };
 
 export const withSamplePractice = {
-  storageState: async ({}, provide) => provide(await sampleBrowserState(APP_URL, 40)),
+  storageState: async ({ baseURL }, provide) => provide(await sampleBrowserState(baseURL, 40)),
 };
 
 /** The things a user does, in their words. */

@@ -6,6 +6,8 @@ import { expect, test, withSamplePractice } from './app';
 const VIEWS = {
   light: { colorScheme: 'light', viewport: { width: 390, height: 844 } },
   'dark and narrow': { colorScheme: 'dark', viewport: { width: 320, height: 568 } },
+  'large text': { colorScheme: 'light', viewport: { width: 360, height: 740 }, textScale: 1.5 },
+  desktop: { colorScheme: 'dark', viewport: { width: 1280, height: 800 } },
 };
 
 function layoutFaults() {
@@ -41,9 +43,13 @@ async function inspectTabs(app, page) {
   }
 }
 
-for (const [view, options] of Object.entries(VIEWS)) {
+for (const [view, { textScale = 1, ...options }] of Object.entries(VIEWS)) {
   test.describe(view, () => {
     test.use(options);
+    test.beforeEach(async ({ context, page }) => {
+      const devtools = await context.newCDPSession(page);
+      await devtools.send('Page.setFontSizes', { fontSizes: { standard: 16 * textScale } });
+    });
 
     test('a new user’s screens are accessible and fit', async ({ app, page }) => {
       await page.goto('/');

@@ -1,8 +1,13 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { Tabs } from 'expo-router';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 
 import { TabBar, TABS } from '@/components/shared/TabBar';
+
+// Phones have this on already. Without it a browser keeps laying out hidden tabs, and Tab reaches their controls.
+if (Platform.OS === 'web') enableScreens();
 
 const tabBar = (props: BottomTabBarProps): ReactNode => <TabBar {...props} />;
 

@@ -26,11 +26,11 @@ export default function HomePage(): ReactNode {
       }
     >
       <Body>
-        <View className="flex-row items-center gap-4 py-1">
+        <View className="flex-row flex-wrap items-center gap-x-4 py-1">
           <Insignia rank={rank} size={72} />
-          <View className="flex-1">
+          <View className="shrink">
             <Copy ink="muted">Preparing for</Copy>
-            <Heading kind="title" maxFontSizeMultiplier={1.15}>
+            <Heading kind="title" maxFontSizeMultiplier={1.5}>
               {RANK_TITLES[rank]}
             </Heading>
           </View>

@@ -8,6 +8,7 @@ import { DeliveryCard } from '@/components/result/DeliveryCard';
 import { GradeCards } from '@/components/result/GradeCards';
 import { MarkedTranscript } from '@/components/result/MarkedTranscript';
 import { StandingCard } from '@/components/result/StandingCard';
+import { BelowFold } from '@/components/ui/BelowFold';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Copy } from '@/components/ui/Copy';
 import { Note } from '@/components/ui/Note';
@@ -35,7 +36,6 @@ export default function ResultPage(): ReactNode {
           <Button
             grow
             look="secondary"
-            icon="refresh"
             label="Retry question"
             onPress={() => openAnswer(attempt.questionId, { again: attempt.id }, 'replace')}
           />
@@ -52,11 +52,13 @@ export default function ResultPage(): ReactNode {
         ) : (
           <StandingCard {...entry} />
         )}
-        <DeliveryCard attempt={attempt} last={earlier[0]?.attempt} />
-        <PromptCard prompt={attempt} />
-        <MarkedTranscript attempt={attempt} />
-        <LookFors prompt={attempt} startOpen />
-        <Note text={DISCLAIMER} />
+        <BelowFold>
+          <DeliveryCard attempt={attempt} last={earlier[0]?.attempt} />
+          <PromptCard prompt={attempt} />
+          <MarkedTranscript attempt={attempt} />
+          <LookFors prompt={attempt} startOpen />
+          <Note text={DISCLAIMER} />
+        </BelowFold>
       </Body>
     </Screen>
   );
