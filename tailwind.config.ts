@@ -16,6 +16,7 @@ export default {
   theme: {
     colors: { transparent: 'transparent', ...mapValues(PALETTES.light, (_, name) => `var(--${name})`) },
     fontFamily: FONTS,
+    extend: { boxShadow: { DEFAULT: '0px 2px 4px rgba(0, 0, 0, 0.1)' } },
     // Text grows with the reader's setting and spacing does not, in a browser as on a phone.
     spacing: mapValues(defaultTheme.spacing, (size) =>
       size.endsWith('rem') ? `${parseFloat(size) * 16}px` : size,

@@ -32,7 +32,7 @@ export function Editor({ session }: { session: AnswerSession }): ReactNode {
         value={text}
         onChangeText={session.type}
         placeholder="Write it the way you would say it."
-        className="flex-1"
+        className="h-0 grow"
       />
       <Spread>
         <Copy kind="detail" ink={words > MAX_WORDS ? 'danger' : 'muted'} className="py-3" tabular>
