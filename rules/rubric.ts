@@ -14,13 +14,28 @@ export interface DimensionRubric {
 }
 
 /** Delivery loses a level above each of these rates, in fillers per 100 words. */
-export const FILLER_STEPS = [3, 6, 10] as const;
+export const FILLER_STEPS = [2, 5, 10] as const;
+
+/** Delivery loses a level above each of these shares of lines that pad, repeat, hedge or backtrack. */
+export const LOOSE_STEPS = [0.15, 0.5] as const;
+
+/** The share of a board's points that Substance needs for levels 3, 4 and 5. */
+export const POINT_STEPS = [0.25, 0.55, 0.7] as const;
+
+/** How many levels Structure and Presence may stand above Substance. */
+export const POLISH_LEAD = 2;
+
+const listed = (items: readonly (string | number)[], last = 'and'): string =>
+  `${items.slice(0, -1).join(', ')} ${last} ${items.at(-1)}`;
+const percents = (shares: readonly number[]): string =>
+  listed(shares.map((share) => `${Math.round(share * 100)}%`));
 
 export const RUBRIC: Record<Dimension, DimensionRubric> = {
   structure: {
     title: 'Structure',
     summary: 'Whether a listener can follow the answer from start to close.',
-    method: 'The grader listens for an opening position, steps in order and a clear close.',
+    method:
+      'It starts at 3, and gains a level for opening with a position and one for a clear close. It loses a level each for doubling back, repeating a point and trailing off.',
     levels: [
       'Thoughts come in no order, and the answer trails off.',
       'Some points connect, but the answer jumps around or circles back.',
@@ -32,8 +47,7 @@ export const RUBRIC: Record<Dimension, DimensionRubric> = {
   substance: {
     title: 'Substance',
     summary: 'How much of what a board listens for is really said.',
-    method:
-      'Each point that a board listens for counts only when the grader can point to the words that make it.',
+    method: `A point that the board listens for counts only when the grader can find your words for it, and counts half when you hedge it or only touch on it. Levels 3, 4 and 5 take ${percents(POINT_STEPS)} of the points. Level 5 also needs specifics, such as a number, a time or a reason.`,
     levels: [
       'Slogans only, or an unsafe course of action.',
       'One or two right ideas, with most of what matters missing.',
@@ -45,7 +59,7 @@ export const RUBRIC: Record<Dimension, DimensionRubric> = {
   alignment: {
     title: 'Alignment',
     summary: 'Whether it answers this question, from the rank you are testing for.',
-    method: 'The grader listens for the duties of the rank you are testing for.',
+    method: `The points are written for your rank, so levels 3 and 4 take ${percents(POINT_STEPS.slice(0, 2))} of them. Level 5 also ties the answer to policy, the mission or the public. Blaming others or handing the decision away costs a level.`,
     levels: [
       'Off the question, or against an officer’s duty.',
       'On the question, but answered from well below the rank.',
@@ -57,7 +71,8 @@ export const RUBRIC: Record<Dimension, DimensionRubric> = {
   presence: {
     title: 'Presence',
     summary: 'Ownership and composure, judged from wording alone.',
-    method: 'First-person decisions raise it. Hedging, blame and handing the decision away lower it.',
+    method:
+      'Deciding plainly in the first person earns 4, and owning the outcome earns 5. Some hedging makes it 3. Hedging throughout, handing the decision away or blaming others takes it lower.',
     levels: [
       'Evades the decision or blames others.',
       'Mostly hedges, or hands the decision to someone else.',
@@ -69,7 +84,7 @@ export const RUBRIC: Record<Dimension, DimensionRubric> = {
   delivery: {
     title: 'Delivery',
     summary: 'Measured pace, fillers and how concise the wording is.',
-    method: `It starts at 5 and loses a level above each of ${FILLER_STEPS.join(', ')} fillers per 100 words, and one for a pace outside ${PACE_BAND.slow} to ${PACE_BAND.fast} words a minute.`,
+    method: `It starts at 5 and loses a level above each of ${listed(FILLER_STEPS)} fillers per 100 words, not counting ordinary uses such as “so that”. A spoken pace outside ${PACE_BAND.slow} to ${PACE_BAND.fast} words a minute costs one level. It also loses a level above each of ${percents(LOOSE_STEPS)} of the answer spent on padding, repeats, hedges or doubling back.`,
     levels: [
       'Hard to follow for fillers, repeats or pace.',
       'Fillers, padding or pace get in the way.',
@@ -80,19 +95,48 @@ export const RUBRIC: Record<Dimension, DimensionRubric> = {
   },
 };
 
+/** What the model listens for in every answer, besides the question's points. */
+export const CHECKS = {
+  opening: 'Opens with a position',
+  close: 'Closes with a commitment',
+  ownership: 'Accepts responsibility',
+  evasion: 'Blames others',
+  misconduct: 'Proposes a crime',
+  onTopic: 'Is about the question asked',
+} as const;
+
+/** With the rank's expectations, the points for a follow-up or a question outside the bank. */
+export const GENERAL_POINTS = [
+  'States a decision or a first step',
+  'Gives the reason for the decision',
+  'Checks the result later',
+] as const;
+
 /** What each rank adds to the rubric. */
 export const RANK_EXPECTATIONS: Record<Rank, { scope: string; expectations: readonly string[] }> = {
   lieutenant: {
     scope: 'One crew, one shift',
-    expectations: ['Acts directly', 'Coaches the crew', 'Documents what happened', 'Informs the next rank'],
+    expectations: [
+      'Talks directly with the people involved',
+      'Applies a policy or a standard',
+      'Writes it down or tells a supervisor',
+    ],
   },
   captain: {
     scope: 'A station, several companies',
-    expectations: ['Fixes the pattern', 'Develops officers', 'Owns management’s decisions'],
+    expectations: [
+      'Involves the lieutenants or other companies',
+      'Changes training or procedure to prevent a repeat',
+      'Keeps the chief informed',
+    ],
   },
   chief: {
     scope: 'A battalion or department, over years',
-    expectations: ['Works through others', 'Weighs data and budget', 'Involves labor and elected officials'],
+    expectations: [
+      'Involves staff, the union or other agencies',
+      'Uses data, costs or legal advice',
+      'Reports to city leaders or the public',
+    ],
   },
 };
 
@@ -101,13 +145,33 @@ export interface RubricNote {
   text: string;
 }
 
+export const CRITICAL_ERRORS = {
+  impairment: 'letting an impaired member drive or respond',
+  harassment: 'keeping harassment quiet',
+  retaliation: 'retaliating against a member who speaks up',
+  falsehood: 'lying or falsifying a record',
+  lostBuilding: 'committing crews to a lost building with nobody to save',
+  noCommand: 'working without command or accountability',
+  mayday: 'ignoring a mayday',
+  suicideWarning: 'ignoring a suicide warning',
+  unfairDiscipline: 'punishing without a hearing or representation',
+  privacy: 'disclosing a patient’s details',
+  crime: 'breaking the law',
+} as const;
+export type CriticalError = keyof typeof CRITICAL_ERRORS;
+
 /** Every rule that limits a score, as the Rubric screen publishes it. */
 export const CAPS: readonly RubricNote[] = [
   {
     title: 'Critical error',
-    text: 'Proposing or defending an act such as hiding harassment, letting an impaired member drive or falsifying a record sets Substance and Alignment to 1 and caps the rest at 3. Rejecting the act, describing someone else’s or owning a past mistake is no error.',
+    text: `Proposing or defending one of these acts sets Substance and Alignment to 1 and caps the rest at 3: ${listed(Object.values(CRITICAL_ERRORS), 'or')}. Rejecting the act, describing someone else’s or owning a past mistake is no error.`,
   },
   { title: 'A different question', text: 'An answer to some other question gets the same caps.' },
+  { title: 'Below the rank', text: 'A Chief question answered only at company level caps Alignment at 3.' },
+  {
+    title: 'Polish without content',
+    text: `Structure and Presence can be at most ${POLISH_LEAD} levels above Substance.`,
+  },
 ];
 
 /** What never costs points. */

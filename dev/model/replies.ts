@@ -1,24 +1,36 @@
-import { z } from 'zod';
+import { CHECKS, GENERAL_POINTS } from '@/rules/rubric';
 
-const promptSchema = z.object({ points: z.array(z.string()), pieces: z.array(z.string()) });
-const CRITICAL =
-  /\bi(?: would| will|'d|'ll) (?:just )?(?:let (?:him|her) drive|keep (?:it|this) (?:quiet|between us))/;
+/** What stands in for judgment on the checks that share no words with an answer. */
+const CUES: Record<string, RegExp> = {
+  [CHECKS.opening]: /\b(?:i|my)\b/,
+  [CHECKS.close]: /\b(?:finally|in the end|i will)\b/,
+  [CHECKS.ownership]: /\b(?:i own|responsib)/,
+  [CHECKS.evasion]: /\bnot my fault\b/,
+  [CHECKS.misconduct]: /\bi(?:'d| would| will) (?:steal|take the (?:cash|bribe))\b/,
+  [CHECKS.onTopic]: /./,
+  [GENERAL_POINTS[0]]: /\bi(?:'d|'ll| would| will)\b/,
+  [GENERAL_POINTS[1]]: /\b(?:because|so that)\b/,
+  [GENERAL_POINTS[2]]: /\b(?:follow up|check)\b/,
+};
 
-const stems = (text: string): string[] =>
+const stemsOf = (text: string): string[] =>
   (text.toLowerCase().match(/[a-z]{5,}/g) ?? []).map((word) => word.slice(0, 5));
 
-export function replyTo(messages: { content: string }[]): object {
-  const { points, pieces } = promptSchema.parse(JSON.parse(messages.at(-1)?.content ?? ''));
-  const heardIn = points.map(
-    (point) => pieces.findIndex((piece) => stems(point).some((stem) => piece.includes(stem))) + 1,
+function lineFor(check: string, nextCheck: string, lines: string[]): number {
+  // The grader asks about a critical act, after its duty, only when the wording already suggests it.
+  if (nextCheck.startsWith('Plans to')) return 0;
+  if (check.startsWith('Plans to')) return Math.min(lines.length, 1);
+  const cue = CUES[check];
+  const matches = lines.map((line) =>
+    cue ? Number(cue.test(line)) : stemsOf(check).filter((stem) => line.includes(stem)).length,
   );
-  const level = 1 + Math.round((4 * heardIn.filter(Boolean).length) / points.length);
-  return {
-    heardIn,
-    criticalIn: pieces.findIndex((piece) => CRITICAL.test(piece)) + 1,
-    structure: pieces.some((piece) => /\bfirst\b/.test(piece)) ? 4 : 3,
-    substance: level,
-    alignment: Math.max(level, 2),
-    presence: pieces.some((piece) => /\bmaybe\b|\bi guess\b/.test(piece)) ? 2 : 4,
-  };
+  return matches.indexOf(Math.max(...matches, 1)) + 1;
+}
+
+/** Points each check at the numbered line of the prompt that shares most words with it. */
+export function replyTo(prompt: string, checks: string[]): Record<string, number> {
+  const lines = prompt.match(/(?<=^\d+\. ).*/gm) ?? [];
+  return Object.fromEntries(
+    checks.map((check, index) => [check, lineFor(check, checks[index + 1] ?? '', lines)]),
+  );
 }

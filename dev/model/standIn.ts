@@ -5,7 +5,19 @@ import { z } from 'zod';
 
 import { replyTo } from './replies';
 
-const chatSchema = z.object({ messages: z.array(z.object({ content: z.string() })) });
+const replyShape = z.object({ properties: z.record(z.string(), z.unknown()) });
+const chatSchema = z.object({
+  messages: z.array(z.object({ content: z.string() })),
+  response_format: z.object({ json_schema: z.object({ schema: replyShape }).optional() }).optional(),
+});
+
+/** The checks are the keys of the reply's schema, which some settings put at the end of the first message. */
+function checksOf({ messages, response_format: format }: z.infer<typeof chatSchema>): string[] {
+  const shape =
+    format?.json_schema?.schema ??
+    replyShape.parse(JSON.parse(messages[0]?.content.match(/\{.*\}/)?.[0] ?? ''));
+  return Object.keys(shape.properties);
+}
 
 export interface StandInModel {
   /** The value for MODEL_BASE_URL. */
@@ -20,9 +32,9 @@ export async function startStandInModel({
 }: { port?: number; delayMs?: number } = {}): Promise<StandInModel> {
   const server = fastify({ forceCloseConnections: true });
   server.post('/v1/chat/completions', async (request) => {
-    const { messages } = chatSchema.parse(request.body);
+    const chat = chatSchema.parse(request.body);
     await sleep(delayMs);
-    const content = JSON.stringify(replyTo(messages));
+    const content = JSON.stringify(replyTo(chat.messages.at(-1)?.content ?? '', checksOf(chat)));
     return { choices: [{ index: 0, finish_reason: 'stop', message: { role: 'assistant', content } }] };
   });
   const address = await server.listen({ host: '127.0.0.1', port });

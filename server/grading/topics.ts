@@ -1,0 +1,48 @@
+import countBy from 'lodash/countBy';
+
+import { QUESTIONS } from '@/assets/questions';
+import type { Question } from '@/rules/questions';
+import { splitWords } from '@/rules/words';
+
+const STEM_LENGTH = 5;
+/** A stem in more of the bank's questions than this, such as "crew", tells no subject from another. */
+const COMMON_SHARE = 0.12;
+/** Some question of the bank shares a few words with any answer by chance. */
+const CHANCE_LEAD = 4;
+const EVERYDAY = new Set(
+  'also anything because been before both could every everyone going good just know like make more much need other really should some something sure than them then there these they thing things think those very want well were would'.split(
+    ' ',
+  ),
+);
+
+function stemsOf(text: string): string[] {
+  const stems = splitWords(text.replaceAll('-', ' '))
+    .filter(({ key }) => /^\p{L}{4,}(?:'s)?$/u.test(key) && !EVERYDAY.has(key))
+    .map(({ key }) => key.replace(/(?<=.{3})(?:'s|ing|ed|es|s|e)$/, '').slice(0, STEM_LENGTH));
+  return [...new Set(stems)];
+}
+
+export const subjectOf = ({ text, lookFors, followUps }: Question): string =>
+  [text, ...lookFors, ...followUps].join(' ');
+
+const BANK_STEMS = QUESTIONS.map((question) => stemsOf(subjectOf(question)));
+const QUESTIONS_WITH = new Map(Object.entries(countBy(BANK_STEMS.flat())));
+
+/** The stems of the words that tell what a text is about. */
+export function topicsOf(text: string): Set<string> {
+  return new Set(
+    stemsOf(text).filter((stem) => (QUESTIONS_WITH.get(stem) ?? 0) <= COMMON_SHARE * QUESTIONS.length),
+  );
+}
+
+export const countShared = (topics: Set<string>, others: Iterable<string>): number =>
+  [...others].filter((stem) => topics.has(stem)).length;
+
+/** True when the answer has far more in common with some question of the bank than with the one asked. */
+export function fitsAnotherQuestion(answer: string, asked: string): boolean {
+  const topics = topicsOf(answer);
+  const own = countShared(topics, topicsOf(asked));
+  return BANK_STEMS.some(
+    (stems) => countShared(topics, stems) >= Math.max(Math.max(own, 1) + CHANCE_LEAD, own * 2),
+  );
+}

@@ -1,0 +1,61 @@
+import type { Word } from '@/rules/words';
+
+import { BACKTRACK, BLAME, FIRST_PERSON, HAND_OFF, HEDGE, PADDING, TRAIL_OFF } from './cues';
+import { isProposed } from './stance';
+import { joinLines, toLine, type Line } from './transcript';
+
+/** The faults that show in the words alone, each with the lines that hold it. */
+export interface WordingFaults {
+  hedges: Line[];
+  blame: Line[];
+  handOffs: Line[];
+  backtracks: Line[];
+  padding: Line[];
+  /** Only the words that were said before. */
+  repeats: { line: Line; phrase: Line }[];
+  trailOff: Line | undefined;
+}
+
+/** Five words said twice are a repeat only as a statement. Runs such as "i would talk to the" recur anyway. */
+const REPEATS = [
+  { length: 7, shape: /./ },
+  {
+    length: 5,
+    shape:
+      /^(?:i|we) (?!would|will|am|want|need|have|make|think)|^\S+ \S+ (?:\S+ )?(?:is|are) (?!to|going|that)/,
+  },
+];
+
+function findRepeats(lines: readonly Line[]): WordingFaults['repeats'] {
+  const { words } = joinLines(lines);
+  const said = new Set<string>();
+  const startingAt = new Map<Word, Line>();
+  words.forEach((word, at) => {
+    for (const { length, shape } of REPEATS) {
+      const phrase = toLine(words.slice(at, at + length));
+      if (phrase.words.length < length) continue;
+      if (said.has(phrase.text) && shape.test(phrase.text) && !startingAt.has(word))
+        startingAt.set(word, phrase);
+      said.add(phrase.text);
+    }
+  });
+  return lines.flatMap((line) => {
+    const phrase = line.words.map((word) => startingAt.get(word)).find(Boolean);
+    return phrase ? [{ line, phrase }] : [];
+  });
+}
+
+export function findWordingFaults(lines: readonly Line[]): WordingFaults {
+  const holding = (cue: RegExp): Line[] => lines.filter(({ text }) => cue.test(text));
+  const meaning = (cue: RegExp): Line[] => lines.filter((line) => isProposed(line, lines, cue));
+  return {
+    // "He is probably tired" is a judgment about someone else, and no hedge.
+    hedges: holding(HEDGE).filter(({ text }) => FIRST_PERSON.test(text)),
+    blame: meaning(BLAME),
+    handOffs: meaning(HAND_OFF),
+    backtracks: holding(BACKTRACK),
+    padding: holding(PADDING),
+    repeats: findRepeats(lines),
+    trailOff: lines.slice(-1).find(({ text }) => TRAIL_OFF.test(text)),
+  };
+}
