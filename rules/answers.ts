@@ -69,7 +69,7 @@ export function finishWork(work: Work, { targetSeconds, fillerWords }: Settings,
   const { input, updatedAt, ...kept } = work;
   const byVoice = isMostlySpoken(work);
   const measured = byVoice ? work.spokenText : work.answerText;
-  const durationSec = Math.floor((work.spokenMs + (byVoice ? 0 : work.typedMs)) / 1000);
+  const durationSec = Math.round((work.spokenMs + (byVoice ? 0 : work.typedMs)) / 1000);
   const wordCount = countWords(measured);
   const fillerCount = findFillers(measured, fillerWords).length;
   const answerText = work.answerText.trim();
