@@ -12,7 +12,7 @@ async function main(env: NodeJS.ProcessEnv): Promise<void> {
     ...env,
   });
   console.log(`Grading server: ${server.url}, with ${model || 'a stand-in model (not AI grades)'}`);
-  console.log(`Open ${address} in Chromium. The first load takes a moment. Ctrl-C stops everything.\n`);
+  console.log(`When "Waiting on" appears, open ${address} in Chromium. Ctrl-C stops everything.\n`);
 
   const stop = new AbortController();
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => stop.abort());

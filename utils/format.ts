@@ -26,8 +26,11 @@ export function plural(count: number, one: string, many = `${one}s`): string {
 }
 
 export function formatChange(change: number): string {
-  if (change === 0) return 'No change';
-  return `${change > 0 ? 'Up' : 'Down'} ${Math.abs(change)}`;
+  return change === 0 ? 'Same' : `${change > 0 ? 'Up' : 'Down'} ${Math.abs(change)}`;
+}
+
+export function formatSinceLast(change: number): string {
+  return `${formatChange(change)} ${change === 0 ? 'as' : 'from'} last time`;
 }
 
 /** A chart of scores in words. `span` is what they cover, such as "12 answers". */

@@ -5,7 +5,7 @@ import { Card, Spread } from '@/components/ui/Card';
 import { Copy } from '@/components/ui/Copy';
 import { judgePace, MIN_PACE_SECONDS, PACE_BAND } from '@/rules/delivery';
 import type { Attempt } from '@/rules/records';
-import { formatChange, formatClock, plural } from '@/utils/format';
+import { formatClock, formatSinceLast, plural } from '@/utils/format';
 
 import { PaceLine } from './PaceLine';
 
@@ -54,7 +54,7 @@ function Figure({
       <Copy kind="detail" ink="muted">
         {remark}
       </Copy>
-      {change !== undefined && <Copy kind="tag">{formatChange(change)} from last time</Copy>}
+      {change !== undefined && <Copy kind="tag">{formatSinceLast(change)}</Copy>}
     </View>
   );
 }

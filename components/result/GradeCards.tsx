@@ -62,7 +62,7 @@ export function GradeCards({ score, last }: Grades): ReactNode {
       <CapNote score={score} />
       <Card>
         <ScoreDial label="Overall score" overall={score.overall}>
-          {last && <Change by={score.overall - last.overall} suffix=" from last time" />}
+          {last && <Change by={score.overall - last.overall} inFull />}
         </ScoreDial>
         {chunk(DIMENSIONS, 2).map((pair) => (
           <Fragment key={pair[0]}>

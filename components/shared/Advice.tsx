@@ -16,7 +16,7 @@ const GROUPS = [
     title: 'Reframe',
     icon: 'sync-circle',
     ink: 'accent',
-    empty: 'Nothing more to reframe this time.',
+    empty: 'Nothing else to reframe this time.',
   },
 ] as const;
 

@@ -118,5 +118,5 @@ test('Retry shows the last advice first, and the next Result shows what changed'
   await speak(`um ${words(69)}`);
   await expect(app.part('figure-WPM')).toContainText('Up 40 from last time');
   await expect(app.part('figure-Fillers')).toContainText('Down 2 from last time');
-  await expect(app.part('score-structure')).toContainText(/No change|Up \d|Down \d/);
+  await expect(app.part('score-structure')).toContainText(/Same|Up \d|Down \d/);
 });
