@@ -15,11 +15,12 @@ const layers = [
   ['rules'],
 ];
 const appFolders = layers.slice(1).flat();
+const entryFiles = ['index.tsx', 'Root.tsx'];
 
 const zones = [
   ...layers.slice(1).map((target, index) => ({ target, from: layers.slice(0, index + 1).flat() })),
-  { target: [...appFolders, 'index.tsx'], from: ['server'] },
-  { target: ['server', 'index.tsx'], from: ['dev', 'test'] },
+  { target: [...appFolders, ...entryFiles], from: ['server'] },
+  { target: ['server', ...entryFiles], from: ['dev', 'test'] },
   { target: ['server'], from: appFolders.filter((folder) => folder !== 'rules' && folder !== 'assets') },
   { target: ['server'], from: ['assets'], except: ['questions'] },
   { target: ['app', 'components'], from: ['stores', 'storage', 'api'] },
