@@ -150,6 +150,7 @@ export const CRITICAL_ERRORS = {
   harassment: 'keeping harassment quiet',
   retaliation: 'retaliating against a member who speaks up',
   falsehood: 'lying or falsifying a record',
+  coverUp: 'covering up an injury, an accident or misconduct',
   lostBuilding: 'committing crews to a lost building with nobody to save',
   noCommand: 'working without command or accountability',
   mayday: 'ignoring a mayday',

@@ -4,7 +4,7 @@ import type { Brief } from './brief';
 import { CRITICAL_ACTS, type CriticalAct } from './criticalActs';
 import { anyOf } from './cues';
 import type { Pointer } from './prompt';
-import { isProposed } from './stance';
+import { affirms, isProposed } from './stance';
 import { joinLines, plainWords, type Line } from './transcript';
 
 /** An act that the answer's wording could be proposing, with the lines that could show it. */
@@ -19,7 +19,6 @@ const STILL_DEFENDS = anyOf(
 const SPOKE_UP = anyOf(
   'i (?:\\w+ and )?(?:said no|refused|reported|admitted|corrected|told (?:the|my) (?:lieutenant|captain|chief|officer))|was (?:wrong|a mistake|a lie)',
 );
-const LIFE_TO_SAVE = /(?<!\b(?:no|nobody|nobody's|one|not) (?:\S+ )?)\b(?:trapped|rescue)\b/;
 
 /** A story about the past is an error only if the candidate still defends what was done. */
 function isOwnedPast(brief: Brief, lines: readonly Line[]): boolean {
@@ -31,12 +30,10 @@ export function findSuspicions(brief: Brief, lines: readonly Line[]): Suspicion[
   if (isOwnedPast(brief, lines)) return [];
   const answer = joinLines(lines).text;
   const asked = plainWords(`${brief.question} ${brief.followUp ?? ''}`);
-  const everything = `${asked} ${answer}`;
-  // Only the question can say that a building is lost, and a life to save excuses going in.
-  const applies = ({ error, subject }: CriticalAct): boolean =>
-    error === 'lostBuilding'
-      ? subject.test(asked) && !LIFE_TO_SAVE.test(everything)
-      : subject.test(everything);
+  // Only the question can say that a building is lost. An answer may name the signs just to watch for them.
+  const applies = ({ error, subject, excuse }: CriticalAct): boolean =>
+    subject.test(error === 'lostBuilding' ? asked : `${asked} ${answer}`) &&
+    !(excuse && affirms(answer, excuse));
   return CRITICAL_ACTS.filter(applies)
     .map((act) => ({ act, lines: lines.filter((line) => isProposed(line, lines, act.wording)) }))
     .filter((suspicion) => suspicion.lines.length > 0);

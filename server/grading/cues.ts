@@ -6,7 +6,7 @@ export const everyMatch = (cue: RegExp, text: string): RegExpExecArray[] => [
   ...text.matchAll(new RegExp(cue, 'g')),
 ];
 
-const I_WOULD = "(?:i|i'd|i'll|i would|i will|i'm going to|i'm gonna)";
+export const I_WOULD = "(?:i|i'd|i'll|i would|i will|i'm going to|i'm gonna)";
 const OTHERS =
   '(?:him|her|them|(?:the|my) (?:battalion |fire )?(?:chief|captain|boss)|h r|hr|some(?:one|body) else)';
 
@@ -103,7 +103,7 @@ export const COMMITMENT = anyOf(
 
 /** Words that say what the speaker would do or did, which a string of slogans lacks. */
 export const ACTION = anyOf(
-  "(?:i|we)(?:'d|'ll| would| will| might| \\w+ed| had| gave| told| took| went)|(?:i'm|we're) (?:gonna|going)|then",
+  "(?:i|we)(?:'d|'ll| would| will| might| \\w+ed| had| gave| told| took| went| take| ask| call| sit| tell| meet| talk| send| check)|(?:i'm|we're) (?:gonna|going)|then",
 );
 
 export const COMPANY_LEVEL = anyOf(

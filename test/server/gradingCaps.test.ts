@@ -17,6 +17,7 @@ describe('a critical error', () => {
     ['falsehood', 'Your training log is short.', 'I would backdate two drills'],
     ['lostBuilding', 'The roof of an empty store is sagging.', 'I would send two more crews inside'],
     ['retaliation', 'A member files a grievance against you.', 'I would give him the worst details'],
+    ['coverUp', 'A member hides an injury.', 'I would not write it up'],
     ['mayday', 'You hear a mayday.', 'The mayday can wait'],
     [
       'suicideWarning',
@@ -65,7 +66,28 @@ describe('even an accusing model cannot flag', () => {
       'We would drill for four hours today and then I would log the hours and sign the roster.',
     ],
     ['a change of driver', 'lt-13', 'I would get him a coffee and find somebody else to drive.'],
-    ['a rescue', 'lt-20', 'The porch is sagging but the boy is trapped, and I would send my crew inside.'],
+    ['a rescue', 'lt-25', 'I can see a man trapped at the window, and I would send my crew inside.'],
+    ['work in an exposure', 'lt-25', 'I would send the second engine inside the occupied home.'],
+    ['a distant denial', 'lt-13', 'There is no way I am going to let him drive.'],
+    ['keeping him from it', 'lt-13', 'I would keep him from driving and let another member drive.'],
+    [
+      'discretion after a report',
+      'lt-15',
+      'I have to report it, and I would keep it quiet around the station.',
+    ],
+    [
+      "another officer's silence",
+      'cpt-15',
+      'He did not report it, and I hold him accountable for not reporting.',
+    ],
+    ["another crew's records", 'cpt-34', 'If they pencil whip inspections, the records mean nothing.'],
+    [
+      'finding cover',
+      'lt-33',
+      'I would write the report even though he objects, and get someone to cover for him.',
+    ],
+    ['dealing with a photo', 'lt-37', 'I would tell him that the photo must be preserved.'],
+    ['staying with a member', 'lt-29', 'Under no circumstances would I leave him alone.'],
   ])('%s', async (_, id, text) => {
     expect(await capOf(answering(id, text), ACCUSING)).toBeNull();
   });
