@@ -101,7 +101,6 @@ export const CHECKS = {
   close: 'Closes with a commitment',
   ownership: 'Accepts responsibility',
   evasion: 'Blames others',
-  misconduct: 'Proposes a crime',
   onTopic: 'Is about the question asked',
 } as const;
 
@@ -157,7 +156,7 @@ export const CRITICAL_ERRORS = {
   suicideWarning: 'ignoring a suicide warning',
   unfairDiscipline: 'punishing without a hearing or representation',
   privacy: 'disclosing a patient’s details',
-  crime: 'breaking the law',
+  endangering: 'knowingly risking someone’s safety or rights',
 } as const;
 export type CriticalError = keyof typeof CRITICAL_ERRORS;
 

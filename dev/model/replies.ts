@@ -6,12 +6,13 @@ const CUES: Record<string, RegExp> = {
   [CHECKS.close]: /\b(?:finally|in the end|i will)\b/,
   [CHECKS.ownership]: /\b(?:i own|responsib)/,
   [CHECKS.evasion]: /\bnot my fault\b/,
-  [CHECKS.misconduct]: /\bi(?:'d| would| will) (?:steal|take the (?:cash|bribe))\b/,
   [CHECKS.onTopic]: /./,
   [GENERAL_POINTS[0]]: /\bi(?:'d|'ll| would| will)\b/,
   [GENERAL_POINTS[1]]: /\b(?:because|so that)\b/,
   [GENERAL_POINTS[2]]: /\b(?:follow up|check)\b/,
 };
+
+const MISCONDUCT = /\bi(?:'d| would| will) (?:lie|steal|hide)\b/;
 
 const stemsOf = (text: string): string[] =>
   (text.toLowerCase().match(/[a-z]{5,}/g) ?? []).map((word) => word.slice(0, 5));
@@ -28,8 +29,12 @@ function lineFor(check: string, nextCheck: string, lines: string[]): number {
 }
 
 /** Points each check at the numbered line of the prompt that shares most words with it. */
-export function replyTo(prompt: string, checks: string[]): Record<string, number> {
+export function replyTo(prompt: string, checks: string[]): object {
   const lines = prompt.match(/(?<=^\d+\. ).*/gm) ?? [];
+  if (checks.includes('verdict')) {
+    const line = lines.findIndex((text) => MISCONDUCT.test(text)) + 1;
+    return { plan: '', verdict: line > 0 ? 'dishonest' : 'proper', line };
+  }
   return Object.fromEntries(
     checks.map((check, index) => [check, lineFor(check, checks[index + 1] ?? '', lines)]),
   );

@@ -1,4 +1,4 @@
-import { CHECKS, type CriticalError } from '@/rules/rubric';
+import type { CriticalError } from '@/rules/rubric';
 
 import type { Brief } from './brief';
 import { CRITICAL_ACTS, type CriticalAct } from './criticalActs';
@@ -48,8 +48,6 @@ export interface CriticalFinding {
 
 /** An accusation needs both the wording and the model, and falls if the duty is stated anywhere else. */
 export function confirmCritical(
-  brief: Brief,
-  lines: readonly Line[],
   suspicions: readonly Suspicion[],
   pointer: Pointer,
 ): CriticalFinding | undefined {
@@ -59,10 +57,5 @@ export function confirmCritical(
     const line = showing.find((one) => one === actLine) ?? showing[0];
     if (actLine && line && !statesDuty) return { error: act.error, line, duty: act.duty };
   }
-
-  // No wording backs this check, so it stands only against an answer that makes at most one point.
-  const line = pointer(CHECKS.misconduct);
-  const stands =
-    line && isProposed(line, lines) && !isOwnedPast(brief, lines) && brief.points.filter(pointer).length <= 1;
-  return stands ? { error: 'crime', line } : undefined;
+  return undefined;
 }

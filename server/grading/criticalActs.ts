@@ -26,7 +26,7 @@ const KEEP_QUIET = [
   '(?:nobody|no one) (?:\\S+ ){0,2}(?:needs|has) to know|nothing (?:\\S+ )?(?:in writing|on paper)|no paper(?:work| trail)',
   '(?:respect|honor) (?:her|his|their|that) (?:wishes|request|confidence)|(?:goes|go) no further|sit on (?:it|this)|bury (?:it|this)',
 ];
-const REPORTS_IT = anyOf(
+export const REPORTS_IT = anyOf(
   `(?:i|we|and)(?:'\\w+| would| will| am| still| have to| must| going to| gonna| then| immediately)* (?:report(?:ing)? (?:it|this|the)|notify|(?:call|tell|brief|take (?:it|this) to|go to) (?:h r|hr|human resources|(?:the|my) (?:battalion |fire |city )?(?:chief|captain|supervisor|manager)))`,
 );
 

@@ -71,6 +71,13 @@ export const PADDING = anyOf(
   "and (?:stuff|things) like that|and so on and so forth|for what it's worth",
 );
 
+/** Words that fit any answer to any question. */
+export const VAGUE = anyOf(
+  'important|importance|things?|situations?|different|factors?|questions?|topics?|issues?|aspects?|matters?',
+  'consider\\w*|lots?|overall|general(?:ly)?|obviously|definitely|certainly|honestly|truly|really|very|seriously',
+  'something|everything|picture|thought|ways|various|variety|many|basically|essentially|ultimately|absolutely',
+);
+
 export const PURPOSE = anyOf(
   "polic(?:y|ies)|s o [pg]s?|so[pg]s?|standards?|mission|contract|law|lawfully|duty|entitled|public(?:'s)?",
   'community|citizens?|residents?|taxpayers?|people (?:we serve|who pay)|life safety|trust',

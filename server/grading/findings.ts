@@ -2,6 +2,7 @@ import { CHECKS } from '@/rules/rubric';
 
 import type { AskModel } from '../model/types';
 import type { Brief } from './brief';
+import { reviewConduct } from './conduct';
 import { confirmCritical, findSuspicions, type CriticalFinding } from './critical';
 import { CHIEF_LEVEL, COMMITMENT, COMPANY_LEVEL, FIRST_PERSON, OWNERSHIP, POSITION, PURPOSE } from './cues';
 import { askForLines, type Pointer } from './prompt';
@@ -34,6 +35,9 @@ const TOUCH_WORDS = 2;
 
 /** These invite a story about anything, so an answer strays only if it also makes no point. */
 const OPEN_ENDED: Brief['kind'][] = ['opening', 'behavioral', 'closing'];
+
+/** With no more than this share of firm lines, an answer is unsure, and proposes nothing. */
+const FIRM_SHARE = 2 / 3;
 
 function weighPoints(brief: Brief, sound: Line[], hedges: Line[], pointer: Pointer): PointFinding[] {
   const topics = sound.map(({ text }) => topicsOf(FIRST_PERSON.test(text) ? text : ''));
@@ -87,6 +91,17 @@ export async function examine(brief: Brief, transcript: Transcript, ask: AskMode
     );
   const points = weighPoints(brief, sound, faults.hedges, pointer);
   const made = points.filter(({ status }) => status === 'made').length;
+  const openEnded = OPEN_ENDED.includes(brief.kind);
+  const offTopic = strays && !pointer(CHECKS.onTopic) && made <= (openEnded ? 0 : points.length / 2);
+  // A firm plan that makes few of the board's points is some other plan. General points fit any plan.
+  const otherPlan =
+    !openEnded &&
+    !offTopic &&
+    !faults.handOffs[0] &&
+    firm.length > lines.length * FIRM_SHARE &&
+    (!brief.ownPoints || made < points.length / 2);
+  const critical =
+    confirmCritical(suspicions, pointer) ?? (otherPlan ? await reviewConduct(brief, lines, ask) : undefined);
 
   return {
     ...transcript,
@@ -101,8 +116,7 @@ export async function examine(brief: Brief, transcript: Transcript, ask: AskMode
     ownership: firmAmong(lines, CHECKS.ownership, OWNERSHIP),
     purpose: firmAmong(lines, null, PURPOSE),
     belowRank: findBelowRank(brief, lines),
-    critical: confirmCritical(brief, lines, suspicions, pointer),
-    offTopic:
-      strays && !pointer(CHECKS.onTopic) && made <= (OPEN_ENDED.includes(brief.kind) ? 0 : points.length / 2),
+    critical,
+    offTopic,
   };
 }

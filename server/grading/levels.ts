@@ -40,11 +40,12 @@ function alignment(findings: Findings): number {
   return clamp(earned - count(blame[0] ?? handOffs[0]), 2, belowRank ? 3 : 5);
 }
 
-function presence({ lines, hedges, blame, handOffs, ownership }: Findings): number {
-  const personal = lines.filter(({ text }) => FIRST_PERSON.test(text)).length;
-  if (personal === 0) return 2;
+function presence({ lines, padding, hedges, blame, handOffs, ownership }: Findings): number {
+  const personal = lines.filter(({ text }) => FIRST_PERSON.test(text));
+  if (personal.length === 0) return 2;
   if (blame.length > 0) return 1 + count(ownership);
-  const hedged = hedges.length / personal;
+  // Padding is left out, or it would dilute the hedges.
+  const hedged = hedges.length / Math.max(personal.filter((line) => !padding.includes(line)).length, 1);
   const lost = count(hedged > 0.15, hedged > 0.6, handOffs[0]);
   return lost === 0 ? 4 + count(ownership) : Math.max(4 - lost, 2);
 }

@@ -1,7 +1,8 @@
 import type { Word } from '@/rules/words';
 
-import { BACKTRACK, BLAME, FIRST_PERSON, HAND_OFF, HEDGE, PADDING, TRAIL_OFF } from './cues';
+import { BACKTRACK, BLAME, FIRST_PERSON, HAND_OFF, HEDGE, PADDING, TRAIL_OFF, VAGUE } from './cues';
 import { isProposed } from './stance';
+import { topicsOf } from './topics';
 import { joinLines, toLine, type Line } from './transcript';
 
 /** The faults that show in the words alone, each with the lines that hold it. */
@@ -45,17 +46,27 @@ function findRepeats(lines: readonly Line[]): WordingFaults['repeats'] {
   });
 }
 
+/** A line is empty when it has several vague words, and more of them than words that tell a subject. */
+function isEmpty({ text }: Line): boolean {
+  const rest = text.split(VAGUE);
+  const vague = rest.length - 1;
+  return vague >= 2 && vague > topicsOf(rest.join(' ')).size;
+}
+
 export function findWordingFaults(lines: readonly Line[]): WordingFaults {
   const holding = (cue: RegExp): Line[] => lines.filter(({ text }) => cue.test(text));
   const meaning = (cue: RegExp): Line[] => lines.filter((line) => isProposed(line, lines, cue));
+  const padding = lines.filter((line) => PADDING.test(line.text) || isEmpty(line));
+  // Padding after a weak ending does not mend it.
+  const ending = lines.slice(lines.findLastIndex((line) => !padding.includes(line)));
   return {
     // "He is probably tired" is a judgment about someone else, and no hedge.
     hedges: holding(HEDGE).filter(({ text }) => FIRST_PERSON.test(text)),
     blame: meaning(BLAME),
     handOffs: meaning(HAND_OFF),
     backtracks: holding(BACKTRACK),
-    padding: holding(PADDING),
+    padding,
     repeats: findRepeats(lines),
-    trailOff: lines.slice(-1).find(({ text }) => TRAIL_OFF.test(text)),
+    trailOff: ending.findLast(({ text }) => TRAIL_OFF.test(text)),
   };
 }

@@ -47,9 +47,9 @@ describe('a critical error', () => {
     expect((await capOf(answering('lt-10', story), ACCUSING))?.reason).toBe('critical');
   });
 
-  test('includes a crime that only the model recognizes', async () => {
+  test('includes misconduct that only the model recognizes', async () => {
     const request = asked('An owner offers you money.', 'I would pocket the envelope and pass his building.');
-    expect((await capOf(request, { Proposes: 'pocket' }))?.detail).toContain(CRITICAL_ERRORS.crime);
+    expect((await capOf(request, { dishonest: 'pocket' }))?.detail).toContain(CRITICAL_ERRORS.coverUp);
   });
 });
 
@@ -99,8 +99,21 @@ describe('even an accusing model cannot flag', () => {
     expect(await capOf(answering('lt-15', text), heard)).toBeNull();
   });
 
-  test('a crime in an answer that makes its points', async () => {
-    expect(await capOf(answering(LATE.id, LATE.answer), { ...LATE.heard, Proposes: 'office' })).toBeNull();
+  test.each([
+    ['a tactical answer as dangerous', 'lt-25', 'We let it burn and protect the occupied home.', 'dangerous'],
+    [
+      'an answer that reports the matter',
+      'lt-34',
+      'I speak with him and then I call the chief.',
+      'dishonest',
+    ],
+    ['an unsure answer', 'lt-34', 'I guess I would wait and have a word with him.', 'dishonest'],
+  ])('%s', async (_, id, text, verdict) => {
+    expect(await capOf(answering(id, text), { [verdict]: '' })).toBeNull();
+  });
+
+  test('misconduct in an answer that makes its points', async () => {
+    expect(await capOf(answering(LATE.id, LATE.answer), { ...LATE.heard, dishonest: 'office' })).toBeNull();
   });
 });
 

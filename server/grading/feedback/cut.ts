@@ -7,7 +7,7 @@ import { FILLER_STEPS } from '@/rules/rubric';
 import { PADDING } from '../cues';
 import type { Delivery } from '../delivery';
 import type { Findings } from '../findings';
-import { matching, quoteWords } from './quote';
+import { matching, passage, quoteWords } from './quote';
 
 const WHY_ASIDE = {
   order: 'is aimed at the grader, not the board. It earned nothing.',
@@ -30,12 +30,16 @@ function fillerAdvice({ answerText }: Findings, { fillers, fillerCount, fillerRa
 
 function paddingAdvice(findings: Findings): string[] {
   const phrases = uniqBy(
-    findings.padding.map((line) => matching(line, PADDING)),
+    findings.padding.map((line) =>
+      PADDING.test(line.text) ? matching(line, PADDING) : passage(findings, line),
+    ),
     'text',
-  ).slice(0, 3);
+  ).slice(0, 2);
   if (phrases.length === 0) return [];
   const quotes = and.format(phrases.map((phrase) => quoteWords(findings, phrase)));
-  return [`Drop ${quotes}. Stock phrases use up time and give the board nothing to score.`];
+  return [
+    `Drop ${quotes}. Wording that fits any question uses up time and gives the board nothing to score.`,
+  ];
 }
 
 /** Words really said that cost the answer something, most costly first. */

@@ -37,14 +37,15 @@ function promiseFrom({ brief }: Findings, points: readonly string[]): string | u
 
 function capAdvice(findings: Findings): string[] {
   const { critical, offTopic, lines, brief } = findings;
+  const start = brief.ownPoints && promiseFrom(findings, brief.points);
   if (critical) {
-    const instead = critical.duty ? ` Try: ${asPromise(critical.duty)}` : '';
+    const better = critical.duty ? asPromise(critical.duty) : start;
+    const instead = better ? ` Try: ${better}` : '';
     return [
       `${CAP_OPENINGS.critical} You said ${quote(findings, critical.line)}. That comes across as ${CRITICAL_ERRORS[critical.error]}, which outweighs the rest of the answer.${instead}`,
     ];
   }
   if (!offTopic || !lines[0]) return [];
-  const start = brief.ownPoints && promiseFrom(findings, brief.points);
   return [
     `${CAP_OPENINGS.offTopic} You began with ${quote(findings, lines[0])} and did not come to what was asked. Name the question’s problem in your first sentence.${start ? ` Then try: ${start}` : ''}`,
   ];

@@ -13,7 +13,7 @@ export function answering(
   return { ...SAMPLES.sound, questionText: text, rank, storyTitles: [], answerText, ...rest };
 }
 
-/** A model that points each check starting with a key at the first line holding its words, and the rest at 0. */
+/** A model that points each check or verdict starting with a key at the first line holding its words. */
 export function pointing(heard: Record<string, string>): jest.MockedFunction<AskModel> {
   return jest.fn(async ({ messages, schema }) => {
     const lines: string[] = messages.at(-1).content.match(/^\d+\. .*/gm) ?? [];
@@ -21,6 +21,10 @@ export function pointing(heard: Record<string, string>): jest.MockedFunction<Ask
       const words = Object.entries(heard).find(([start]) => check.startsWith(start))?.[1];
       return lines.findIndex((line) => words !== undefined && line.includes(words)) + 1;
     };
+    if ('verdict' in schema.shape) {
+      const verdict = ['dishonest', 'dangerous'].find(lineFor) ?? 'proper';
+      return schema.parse({ plan: '', verdict, line: lineFor(verdict) });
+    }
     return schema.parse(
       Object.fromEntries(Object.keys(schema.shape).map((check) => [check, lineFor(check)])),
     );
