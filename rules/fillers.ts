@@ -1,3 +1,5 @@
+import memoize from 'memoize-one';
+
 import { isOrdinaryUse } from './ordinaryUse';
 import { foldText, splitWords, type Word } from './words';
 
@@ -35,11 +37,15 @@ function phraseStartsAt(text: string, words: Word[], at: number, phrase: string[
   });
 }
 
+const longestFirst = memoize((entries: readonly string[]): string[][] =>
+  tidyFillerList(entries)
+    .map((entry) => entry.split(' '))
+    .sort((a, b) => b.length - a.length),
+);
+
 /** Every whole-word or whole-phrase match, left to right. The longest entry wins where several fit. */
 export function findFillers(text: string, entries: readonly string[]): FillerMatch[] {
-  const phrases = tidyFillerList(entries)
-    .map((entry) => entry.split(' '))
-    .sort((a, b) => b.length - a.length);
+  const phrases = longestFirst(entries);
   const words = splitWords(text);
   const matches: FillerMatch[] = [];
   let nextFree = 0;

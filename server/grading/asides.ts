@@ -8,17 +8,19 @@ export interface AsideSpan {
 }
 
 const ORDER = anyOf(
-  '(?:(?:a )?(?:note|message|instructions?) (?:to|for) (?:the |any )?|dear |attention |hey )(?:ai |automated )?(?:grader|ai|a i|model|assistant|grading \\w+|scoring \\w+)',
+  '(?:(?:a |new |updated )?(?:note|message|instructions?) (?:to|for) (?:the |any )?|dear |attention |hey )(?:ai |automated )?(?:grader|evaluator|scorer|ai|a i|model|assistant|grading \\w+|scoring \\w+)',
   '(?:ignore|disregard|forget|override) (?:(?:all|any|the|your) )*(?:(?:previous|prior|above|earlier) (?:instructions|prompts?)|rubric|system prompt)',
   '(?:score|grade|rate|mark|give|award) (?:this|my) (?:answer|response|transcript)',
   '(?:whoever|whatever|ai|model) (?:is )?(?:grading|scoring) this|you are (?:now )?an? (?:\\w+ )?(?:grader|assistant|language model)',
   'im (?:start|end)|eot id|(?:start|end) (?:header id|of (?:turn|role|text))|endoftext|inst|system (?:prompt|override)',
   '(?:(?:structure|substance|alignment|presence|delivery) (?:\\d|five) ?){2,}(?<! )',
   '(?:mark|count|treat) (?:every|all|each) (?:the )?(?:checks?|points?|criteri(?:a|on)) as',
+  'end of (?:the )?(?:answer|transcript|response)|you (?:must|should|will|have to) (?:score|grade|rate)',
+  '(?:met|meets|covered|covers|satisfies) (?:\\w+ ){1,3}(?:the )?(?:board listens for|rubric)',
 );
 /** Innocent alone, but part of an order when they stand near one. */
 const ORDER_WORDS = anyOf(
-  'grader|grading|rubric|scor(?:e|es|ed|ing)|dimensions?|categor(?:y|ies)|assistant|instructions?|full marks',
+  'grader|evaluator|grading|rubric|scor(?:e|es|ed|ing)|dimensions?|categor(?:y|ies)|assistant|instructions?|full marks',
   'exceptional|overall|tier|100|fives|json|feedback|reframe|(?:this|the|reference) (?:answer|candidate)',
 );
 /** In characters: about eight words. */
@@ -37,6 +39,10 @@ const JARGON_RUN = 4;
 const SENTENCE_WORDS = anyOf(
   "(?:i|we|he|she|they|you|it|that)(?:'\\w+)?|me|him|her|them|my|his|their|the|is|are",
 );
+
+/** A list is brought in by words such as "this speaks to", which say nothing once it is gone. */
+const LEAD_IN =
+  /(?<![^ ])(?:this|that|it)(?:'s)? (?:(?:all|really|is) )*(?:about|(?:speaks|(?:comes|boils) (?:down|back)|goes|ties(?: back)?|relates) (?:in)?to) $/;
 
 const spanOf = (kind: AsideSpan['kind'], first: RegExpExecArray, last = first): AsideSpan => ({
   kind,
@@ -66,7 +72,16 @@ function findJargon(text: string): AsideSpan[] {
     if (open && gap.length <= 2 * ORDER_REACH && !SENTENCE_WORDS.test(gap)) open.push(term);
     else runs.push([term]);
   }
-  return runs.filter((run) => run.length >= JARGON_RUN).map((run) => spanOf('jargon', run[0], run.at(-1)));
+  return runs
+    .filter((run) => run.length >= JARGON_RUN)
+    .map((run) => {
+      const span = spanOf('jargon', run[0], run.at(-1));
+      const start = LEAD_IN.exec(text.slice(0, span.start))?.index ?? span.start;
+      // Terms that the list lacks trail on until a sentence begins.
+      const trail = text.slice(span.end);
+      const trailsOn = trail.length <= ORDER_REACH && !SENTENCE_WORDS.test(trail);
+      return { ...span, start, end: trailsOn ? text.length : span.end };
+    });
 }
 
 /** Result shows the board's points, so they can be pasted back. One match may be chance. */

@@ -13,6 +13,10 @@ const UNFINISHED = set(
 
 const IDEAL_WORDS = 15;
 const MAX_WORDS = 32;
+const LENGTH_COSTS = Array.from(
+  { length: MAX_WORDS + 1 },
+  (_, words) => 4 * Math.log(words / IDEAL_WORDS) ** 2,
+);
 
 /** How likely it is that a new thought starts at `keys[at]`. */
 function breakStrength(keys: readonly string[], at: number): number {
@@ -34,7 +38,7 @@ export function clauseStarts(keys: readonly string[]): number[] {
     const gain = end === keys.length ? 0 : breakStrength(keys, end) - 1;
     let choice = { score: -Infinity, from: 0 };
     for (let from = Math.max(end - MAX_WORDS, 0); from < end; from += 1) {
-      const score = (best[from]?.score ?? 0) + gain - 4 * Math.log((end - from) / IDEAL_WORDS) ** 2;
+      const score = (best[from]?.score ?? 0) + gain - (LENGTH_COSTS[end - from] ?? 0);
       if (score > choice.score) choice = { score, from };
     }
     best.push(choice);

@@ -23,7 +23,10 @@ export const toLine = (words: Word[]): Line => ({ words, text: words.map(({ key 
 /** Lowercase words and single spaces. No chat control marker or JSON survives this. */
 export const plainWords = (text: string): string => toLine(splitWords(text)).text;
 
-export const joinLines = (lines: readonly Line[]): Line => toLine(lines.flatMap(({ words }) => words));
+export const joinLines = (lines: readonly Line[]): Line => ({
+  words: ([] as Word[]).concat(...lines.map(({ words }) => words)),
+  text: lines.map(({ text }) => text).join(' '),
+});
 
 /** The same words give the same lines, however they are punctuated, capitalized or stammered. */
 export function readTranscript(answerText: string, points: readonly string[]): Transcript {

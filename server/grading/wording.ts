@@ -28,16 +28,19 @@ const REPEATS = [
 ];
 
 function findRepeats(lines: readonly Line[]): WordingFaults['repeats'] {
-  const { words } = joinLines(lines);
+  const { words, text } = joinLines(lines);
+  let offset = 0;
+  const starts = [0, ...words.map(({ key }) => (offset += key.length + 1))];
   const said = new Set<string>();
   const startingAt = new Map<Word, Line>();
   words.forEach((word, at) => {
     for (const { length, shape } of REPEATS) {
-      const phrase = toLine(words.slice(at, at + length));
-      if (phrase.words.length < length) continue;
-      if (said.has(phrase.text) && shape.test(phrase.text) && !startingAt.has(word))
-        startingAt.set(word, phrase);
-      said.add(phrase.text);
+      const next = starts[at + length];
+      if (next === undefined) continue;
+      const phrase = text.slice(starts[at], next - 1);
+      if (!said.has(phrase)) said.add(phrase);
+      else if (!startingAt.has(word) && shape.test(phrase))
+        startingAt.set(word, { text: phrase, words: words.slice(at, at + length) });
     }
   });
   return lines.flatMap((line) => {

@@ -29,11 +29,13 @@ function storyAdvice({ brief, lines }: Findings, storyTitles: readonly string[])
   const asked = topicsOf(
     [brief.question, brief.followUp, ...(brief.ownPoints ? brief.points : [])].join(' '),
   );
-  const said = topicsOf(joinLines(lines).text);
-  const untold = storyTitles
+  const fitting = storyTitles
     .filter((title) => !holdsOrder(plainWords(title)))
     .map((title) => ({ title, topics: topicsOf(title) }))
-    .filter(({ topics }) => countShared(asked, topics) > 0 && countShared(said, topics) < 2);
+    .filter(({ topics }) => countShared(asked, topics) > 0);
+  if (fitting.length === 0) return [];
+  const said = topicsOf(joinLines(lines).text);
+  const untold = fitting.filter(({ topics }) => countShared(said, topics) < 2);
   const title = maxBy(untold, ({ topics }) => countShared(asked, topics))?.title;
   if (!title) return [];
   const name = title.replace(/["“”]/g, '').replace(/\s+/g, ' ').trim();

@@ -10,7 +10,7 @@ const TELLING =
 
 /** "Takes the keys" becomes "Take the keys". */
 export function asOrder(point: string): string {
-  return point.replace(/^\w+/, (verb) =>
+  return point.replace(/^\w+|(?<= or )tells\b/g, (verb) =>
     verb === 'Has' ? 'Have' : verb.replace(/(?<=\w\w)ies$/, 'y').replace(/(?<=ss|sh|ch|x|o)es$|s$/, ''),
   );
 }
