@@ -11,6 +11,7 @@ if (Platform.OS === 'web') enableScreens();
 
 const tabBar = (props: BottomTabBarProps): ReactNode => <TabBar {...props} />;
 
+/** The router renders every mounted tab again at each navigation, which is why each is wrapped in `memo`. */
 export default function MainTabs(): ReactNode {
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={tabBar}>

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { HistoryRow } from '@/components/history/HistoryRow';
@@ -19,7 +19,7 @@ const MEASURES: Option<Measure>[] = [
   ...DIMENSIONS.map((value) => ({ value, label: RUBRIC[value].title })),
 ];
 
-export default function HistoryPage(): ReactNode {
+export default memo(function HistoryPage(): ReactNode {
   const all = useEntries();
   const [rank, setRank] = useState<Rank | null>(null);
   const [measure, setMeasure] = useState<Measure>('overall');
@@ -58,4 +58,4 @@ export default function HistoryPage(): ReactNode {
       />
     </Screen>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Progress } from '@/components/home/Progress';
@@ -14,7 +14,7 @@ import { useRecords, useSettings } from '@/hooks/useRecords';
 import { RANK_TITLES } from '@/rules/ranks';
 import { plural } from '@/utils/format';
 
-export default function HomePage(): ReactNode {
+export default memo(function HomePage(): ReactNode {
   const { rank } = useSettings();
   const storyCount = useRecords((state) => state.stories.size);
   return (
@@ -68,4 +68,4 @@ export default function HomePage(): ReactNode {
       </Body>
     </Screen>
   );
-}
+});

@@ -1,6 +1,6 @@
 import groupBy from 'lodash/groupBy';
 import orderBy from 'lodash/orderBy';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { PanelSetup } from '@/components/panel/PanelSetup';
@@ -13,7 +13,7 @@ import { findOpenPanel } from '@/rules/panels';
 import { averagesOf } from '@/rules/progress';
 import { openPanel } from '@/utils/routes';
 
-export default function PanelsPage(): ReactNode {
+export default memo(function PanelsPage(): ReactNode {
   const panels = useRecords((state) => state.panels);
   const answers = groupBy(useEntries(), ({ attempt }) => attempt.panelId);
   const open = findOpenPanel(panels);
@@ -39,4 +39,4 @@ export default function PanelsPage(): ReactNode {
       />
     </Screen>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { memo, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { QUESTIONS_BY_RANK } from '@/assets/questions';
@@ -15,7 +15,7 @@ import { openAnswer } from '@/utils/routes';
 
 const FILTERS = filterOptions('All', COMPETENCIES);
 
-export default function PracticePage(): ReactNode {
+export default memo(function PracticePage(): ReactNode {
   const { rank } = useSettings();
   const entries = useEntries();
   const best = useMemo(() => bestScores(entries), [entries]);
@@ -50,4 +50,4 @@ export default function PracticePage(): ReactNode {
       />
     </Screen>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { StoryCard } from '@/components/stories/StoryCard';
@@ -15,7 +15,7 @@ import { NEW_STORY, openStory } from '@/utils/routes';
 const FILTERS = filterOptions('All', COMPETENCIES);
 const addStory = (): void => openStory(NEW_STORY);
 
-export default function StoriesPage(): ReactNode {
+export default memo(function StoriesPage(): ReactNode {
   const stories = useStories();
   const [query, setQuery] = useState('');
   const [tag, setTag] = useState<Competency | null>(null);
@@ -66,4 +66,4 @@ export default function StoriesPage(): ReactNode {
       />
     </Screen>
   );
-}
+});
