@@ -3,7 +3,7 @@ import type { Word } from '@/rules/words';
 import { BACKTRACK, BLAME, FIRST_PERSON, HAND_OFF, HEDGE, PADDING, TRAIL_OFF, VAGUE } from './cues';
 import { isProposed } from './stance';
 import { topicsOf } from './topics';
-import { joinLines, toLine, type Line } from './transcript';
+import { joinLines, type Line } from './transcript';
 
 /** The faults that show in the words alone, each with the lines that hold it. */
 export interface WordingFaults {
