@@ -1,22 +1,13 @@
 import { rmSync } from 'node:fs';
 
-import { build } from 'esbuild';
-
+import { bundleServer } from './bundleServer';
 import { checkBundles } from './checkBundles';
 import { runExpo } from './expo';
 
 async function main(): Promise<void> {
   rmSync('dist', { recursive: true, force: true });
-  await build({
-    entryPoints: ['server/main.ts', 'server/check.ts'],
-    outdir: 'dist/server',
-    outExtension: { '.js': '.cjs' },
-    bundle: true,
-    platform: 'node',
-    target: 'node20',
-    sourcemap: true,
-    logLevel: 'info',
-  });
+  bundleServer('main', 'dist/server');
+  bundleServer('check', 'dist/server');
   await runExpo(['export', '--platform', 'all', '--source-maps', '--output-dir', 'dist/app']);
   checkBundles('dist');
   console.log('No bundle holds anything from dev/ or test/.');
