@@ -120,6 +120,11 @@ export const ROW_SCHEMAS: { [Name in TableName]: z.ZodType<Rows[Name]> } = {
   settings: settingsSchema,
 };
 
+/** The words being answered: the follow-up where there is one. */
+export function askedText(prompt: Prompt): string {
+  return prompt.followUpText ?? prompt.questionText;
+}
+
 export function asksTheSame(a: Prompt, b: Prompt): boolean {
   return a.questionId === b.questionId && a.followUpText === b.followUpText;
 }

@@ -11,7 +11,7 @@ import { Body, Screen } from '@/components/ui/Screen';
 import { useAnswer, type AnswerSession } from '@/hooks/useAnswerSession';
 import { useReadAloud } from '@/hooks/useReadAloud';
 import { useOnline } from '@/hooks/useRecords';
-import type { InputMode, Prompt } from '@/rules/records';
+import { askedText, type InputMode, type Prompt } from '@/rules/records';
 import { speakingLimitMs } from '@/rules/speech';
 import { formatClock } from '@/utils/format';
 
@@ -51,7 +51,7 @@ export function AnswerScreen({
   const stopCause = useAnswer(session, (state) => state.stopCause);
   const [hidden, setHidden] = useState(false);
   const [storiesOpen, setStoriesOpen] = useState(false);
-  const voice = useReadAloud(prompt.followUpText ?? prompt.questionText);
+  const voice = useReadAloud(askedText(prompt));
   const body = useRef<ScrollView>(null);
   const questionHeight = useRef(0);
   const editing = idle && (input === 'typed' || begun);

@@ -5,6 +5,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { panelPlace } from '@/components/panel/PausedCard';
 import { useActions, useRecords } from '@/hooks/useRecords';
 import { findOpenPanel } from '@/rules/panels';
+import { askedText } from '@/rules/records';
 import { openAnswer, openPanel } from '@/utils/routes';
 
 import { Shortcut } from './Shortcut';
@@ -14,7 +15,7 @@ function UnfinishedAnswer({ id }: { id: string }): ReactNode {
   const [questionId = '', text = ''] = useRecords(
     useShallow(({ work }) => {
       const answer = work.get(id);
-      return [answer?.questionId, answer?.followUpText ?? answer?.questionText];
+      return [answer?.questionId, answer && askedText(answer)];
     }),
   );
   return (

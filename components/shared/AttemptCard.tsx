@@ -7,6 +7,7 @@ import { Tag, Tags } from '@/components/ui/Tag';
 import { useToday } from '@/hooks/useToday';
 import type { Entry, Measure } from '@/rules/progress';
 import { RANK_TITLES } from '@/rules/ranks';
+import { askedText } from '@/rules/records';
 import { RUBRIC } from '@/rules/rubric';
 import { dimensionTier } from '@/rules/scoring';
 import { formatMoment } from '@/utils/format';
@@ -31,7 +32,7 @@ export function AttemptCard({
       }
     >
       <Copy kind="label" numberOfLines={2}>
-        {attempt.followUpText ?? attempt.questionText}
+        {askedText(attempt)}
       </Copy>
       <Copy kind="caption" ink="muted">
         {RANK_TITLES[attempt.rank]} · {formatMoment(attempt.createdAt, today)}

@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { Copy } from '@/components/ui/Copy';
 import { Tag, Tags } from '@/components/ui/Tag';
 import { RANK_TITLES } from '@/rules/ranks';
-import type { Prompt } from '@/rules/records';
+import { askedText, type Prompt } from '@/rules/records';
 
 export function PromptCard({ prompt, action }: { prompt: Prompt; action?: ReactNode }): ReactNode {
   const question = findQuestion(prompt.questionId);
@@ -27,7 +27,7 @@ export function PromptCard({ prompt, action }: { prompt: Prompt; action?: ReactN
         {action && <View className="-my-2.5 -mr-2">{action}</View>}
       </View>
       <Copy kind="strong" testID="prompt">
-        {prompt.followUpText ?? prompt.questionText}
+        {askedText(prompt)}
       </Copy>
       {isFollowUp && (
         <Copy kind="detail" ink="muted">

@@ -16,7 +16,7 @@ import { Body, Screen } from '@/components/ui/Screen';
 import { DISCLAIMER } from '@/constants/notices';
 import { useEntries } from '@/hooks/useRecords';
 import { isGraded } from '@/rules/progress';
-import { asksTheSame } from '@/rules/records';
+import { askedText, asksTheSame } from '@/rules/records';
 import { leaveScreen, openAnswer } from '@/utils/routes';
 
 export default function ResultPage(): ReactNode {
@@ -45,7 +45,7 @@ export default function ResultPage(): ReactNode {
     >
       <Body>
         <Copy kind="detail" ink="muted" numberOfLines={2}>
-          {attempt.followUpText ?? attempt.questionText}
+          {askedText(attempt)}
         </Copy>
         {score ? (
           <GradeCards score={score} last={earlier.find(isGraded)?.score ?? null} />
