@@ -23,7 +23,13 @@ const text = (question: Question) => [question.text];
 const followUps = (question: Question) => question.followUps;
 const lookFors = (question: Question) => question.lookFors;
 const spoken = (question: Question) => [question.text, ...question.followUps];
-const everyLine = (question: Question) => [...spoken(question), ...question.lookFors];
+const acts = (question: Question) => question.redLines.map(({ act }) => act);
+const suggested = (question: Question) => [
+  question.sampleOpening,
+  ...question.redLines.map(({ instead }) => instead),
+];
+const everyLine = (question: Question) =>
+  [spoken, lookFors, acts, suggested].flatMap((lines) => lines(question));
 
 /** The lines that break a rule, each with its question's id, so that a failure says what to edit. */
 function breaking(linesOf: (question: Question) => string[], rule: (line: string) => boolean): string[] {
@@ -162,4 +168,14 @@ describe('a point that a board listens for', () => {
   it('appears only once in its question', () => {
     expect(QUESTIONS.flatMap((question) => repeated(question.lookFors))).toEqual([]);
   });
+});
+
+it('states the act of a red line as one clause of at most 12 words', () => {
+  expect(breaking(acts, (line) => /^[A-Z][\w', -]+\w$/.test(line) && line.split(' ').length <= 12)).toEqual(
+    [],
+  );
+});
+
+it('keeps suggested wording to a sentence of 26 words, with no quotes to mistake for words really said', () => {
+  expect(breaking(suggested, (line) => /^[^"“”]+\.$/.test(line) && line.split(' ').length <= 26)).toEqual([]);
 });
