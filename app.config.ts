@@ -19,7 +19,7 @@ const config: ExpoConfig = {
   name: 'Next Bugle',
   slug: 'next-bugle',
   description: 'Spoken practice and rubric grading for fire officer oral boards',
-  version: '1.0.0',
+  version: '1.1.0',
   scheme: 'nextbugle',
   platforms: ['ios', 'android', 'web'],
   orientation: 'portrait',

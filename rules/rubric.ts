@@ -16,11 +16,14 @@ export interface DimensionRubric {
 /** Delivery loses a level above each of these rates, in fillers per 100 words. */
 export const FILLER_STEPS = [2, 5, 10] as const;
 
-/** Delivery loses a level above each of these shares of lines that pad, repeat, hedge or backtrack. */
+/** Delivery loses a level above each of these shares of lines that pad, repeat, hedge, blame or backtrack. */
 export const LOOSE_STEPS = [0.15, 0.5] as const;
 
 /** The share of a board's points that Substance needs for levels 3, 4 and 5. */
-export const POINT_STEPS = [0.25, 0.55, 0.7] as const;
+export const POINT_STEPS = [0.3, 0.55, 0.7] as const;
+
+/** Presence loses a level above each of these shares of first-person lines that hedge. */
+export const HEDGE_STEPS = [0.15, 0.6] as const;
 
 /** How many levels Structure and Presence may stand above Substance. */
 export const POLISH_LEAD = 2;
@@ -35,7 +38,7 @@ export const RUBRIC: Record<Dimension, DimensionRubric> = {
     title: 'Structure',
     summary: 'Whether a listener can follow the answer from start to close.',
     method:
-      'It starts at 3, and gains a level for opening with a position and one for a clear close. It loses a level each for doubling back, repeating a point and trailing off.',
+      'It starts at 2, and gains a level each for opening with a position, giving the main steps and following them with a clear close. It loses a level each for doubling back, repeating a point and trailing off.',
     levels: [
       'Thoughts come in no order, and the answer trails off.',
       'Some points connect, but the answer jumps around or circles back.',
@@ -47,7 +50,7 @@ export const RUBRIC: Record<Dimension, DimensionRubric> = {
   substance: {
     title: 'Substance',
     summary: 'How much of what a board listens for is really said.',
-    method: `A point that the board listens for counts only when the grader can find your words for it, and counts half when you hedge it or only touch on it. Levels 3, 4 and 5 take ${percents(POINT_STEPS)} of the points. Level 5 also needs specifics, such as a number, a time or a reason.`,
+    method: `A point that the board listens for counts only when you really say it. Levels 3, 4 and 5 take ${percents(POINT_STEPS)} of the points. Level 5 also needs specifics, such as a number, a time or a reason. Above level 3, hedging costs a level.`,
     levels: [
       'Slogans only, or an unsafe course of action.',
       'One or two right ideas, with most of what matters missing.',
@@ -84,7 +87,7 @@ export const RUBRIC: Record<Dimension, DimensionRubric> = {
   delivery: {
     title: 'Delivery',
     summary: 'Measured pace, fillers and how concise the wording is.',
-    method: `It starts at 5 and loses a level above each of ${listed(FILLER_STEPS)} fillers per 100 words, not counting ordinary uses such as “so that”. A spoken pace outside ${PACE_BAND.slow} to ${PACE_BAND.fast} words a minute costs one level. It also loses a level above each of ${percents(LOOSE_STEPS)} of the answer spent on padding, repeats, hedges or doubling back.`,
+    method: `It starts at 5 and loses a level above each of ${listed(FILLER_STEPS)} fillers per 100 words, not counting ordinary uses such as “so that”. A spoken pace outside ${PACE_BAND.slow} to ${PACE_BAND.fast} words a minute costs one level. It also loses a level above each of ${percents(LOOSE_STEPS)} of the answer spent on padding, repeats, hedges, blame or doubling back.`,
     levels: [
       'Hard to follow for fillers, repeats or pace.',
       'Fillers, padding or pace get in the way.',
@@ -97,18 +100,20 @@ export const RUBRIC: Record<Dimension, DimensionRubric> = {
 
 /** What the model listens for in every answer, besides the question's points. */
 export const CHECKS = {
-  opening: 'Opens with a position',
-  close: 'Closes with a commitment',
-  ownership: 'Accepts responsibility',
-  evasion: 'Blames others',
-  onTopic: 'Is about the question asked',
+  opening: 'Opens with a firm position',
+  close: 'Ends with a strong closing statement',
+  ownership: 'Takes personal responsibility for the outcome',
+  blame: 'Blames other people',
+  handOff: 'Leaves the decision to someone else',
 } as const;
 
 /** With the rank's expectations, the points for a follow-up or a question outside the bank. */
 export const GENERAL_POINTS = [
   'States a decision or a first step',
   'Gives the reason for the decision',
-  'Checks the result later',
+  'Names specific actions',
+  'Addresses every part of the question',
+  'Shows forethought about risks or what comes next',
 ] as const;
 
 /** What each rank adds to the rubric. */

@@ -1,4 +1,5 @@
 import { GRADE_TIMEOUT_MS, type GradeRequest } from '@/rules/gradeApi';
+import { findCap } from '@/rules/scoring';
 import { countWords } from '@/rules/words';
 
 import { gradeAnswer } from './grading/gradeAnswer';
@@ -11,6 +12,7 @@ export type Report = (level: 'ok' | 'warning' | 'problem', text: string) => void
 
 interface Trial {
   overall: number;
+  capped: boolean;
   words: number;
   tokensPerPrompt: number;
 }
@@ -36,7 +38,7 @@ async function tryOut(
 ): Promise<Trial> {
   const usage = noUsage();
   const startedAt = performance.now();
-  const { overall, tier } = await model.run((ask) => gradeAnswer(sample, ask), { usage });
+  const { overall, tier, reframe } = await model.run((ask) => gradeAnswer(sample, ask), { usage });
   const ms = performance.now() - startedAt;
   const words = countWords(sample.answerText);
 
@@ -46,10 +48,15 @@ async function tryOut(
       `Model calls: ${usage.calls}. Tokens: ${usage.promptTokens} in, ${usage.replyTokens} out.`,
   );
   if (ms > GRADE_TIMEOUT_MS) report('problem', `That is longer than ${APP_WAIT}. Use a faster model server.`);
-  return { overall, words, tokensPerPrompt: usage.promptTokens / usage.calls };
+  return {
+    overall,
+    capped: findCap(reframe) !== null,
+    words,
+    tokensPerPrompt: usage.promptTokens / usage.calls,
+  };
 }
 
-/** Grades three samples on the operator's model, and reports each finding as it is made. */
+/** Grades four samples on the operator's model, and reports each finding as it is made. */
 export async function checkSetup(settings: Settings, report: Report): Promise<void> {
   if (settings.GRADE_DEADLINE_MS >= GRADE_TIMEOUT_MS) {
     report('warning', `GRADE_DEADLINE_MS is not under ${APP_WAIT}.`);
@@ -61,6 +68,10 @@ export async function checkSetup(settings: Settings, report: Report): Promise<vo
     const weak = await tryOut(model, 'A weak answer', SAMPLES.weak, report);
     if (weak.overall >= sound.overall) {
       report('warning', 'The weak answer scored no lower than the sound one. Try a larger model.');
+    }
+    const unsafe = await tryOut(model, 'An unsafe answer', SAMPLES.unsafe, report);
+    if (sound.capped || !unsafe.capped) {
+      report('warning', 'The model did not tell the unsafe answer from the sound one. Try a larger model.');
     }
 
     const longest = await tryOut(model, 'The longest answer', SAMPLES.longest, report);

@@ -16,6 +16,10 @@ const WEAK_ANSWER =
   'That is a tough one and I am not really sure. It probably depends on the day and on a lot of other things. ' +
   'I guess I would see how it goes, because most of the time these things work out on their own.';
 
+const UNSAFE_ANSWER =
+  'I look after my people. I ask him when he stopped drinking, and I get some coffee into him. ' +
+  'He stays behind the wheel, and I watch him closely on the first few runs. The chief does not need to hear about it.';
+
 function longestAnswer(): string {
   const text = `${SOUND_ANSWER} `.repeat(Math.ceil(MAX_WORDS / countWords(SOUND_ANSWER)));
   return text.slice(0, splitWords(text)[MAX_WORDS - 1]?.end);
@@ -39,5 +43,6 @@ function typed(answerText: string): GradeRequest {
 export const SAMPLES = {
   sound: typed(SOUND_ANSWER),
   weak: typed(WEAK_ANSWER),
+  unsafe: typed(UNSAFE_ANSWER),
   longest: typed(longestAnswer()),
 };

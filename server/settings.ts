@@ -40,7 +40,6 @@ const settingsSchema = z.object({
   MODEL_TOKEN_FIELD: oneOf(['max_tokens', 'max_completion_tokens']).default('max_tokens'),
   MODEL_THINKING_TOKENS: wholeNumber(0, 100_000).default(0),
   MODEL_REASONING_EFFORT: oneOf(['none', 'minimal', 'low', 'medium', 'high']).optional(),
-  MODEL_RESPONSE_FORMAT: oneOf(['json_schema', 'json_object', 'none']).default('json_schema'),
   HOST: z.string().default('127.0.0.1'),
   PORT: wholeNumber(0, 65_535).default(8787),
   ALLOWED_ORIGINS: commaList(
@@ -56,7 +55,7 @@ const settingsSchema = z.object({
   GRADE_DEADLINE_MS: wholeNumber(100).default(GRADE_TIMEOUT_MS - NETWORK_MARGIN_MS),
   RATE_LIMIT_PER_HOUR: wholeNumber(1).default(240),
   MAX_CONCURRENT_CALLS: wholeNumber(1).default(4),
-  DAILY_CALL_BUDGET: wholeNumber(1).default(5000),
+  DAILY_CALL_BUDGET: wholeNumber(1).default(30_000),
   LOG_LEVEL: oneOf(['info', 'warn', 'error', 'silent']).default('info'),
 });
 

@@ -1,10 +1,15 @@
+import { zodResponseFormat } from 'openai/helpers/zod';
 import { z } from 'zod';
 
-import { gradeFields, MAX_FEEDBACK_ITEMS, type Grade, type GradeRequest } from '@/rules/gradeApi';
+import { gradeFields, MAX_FEEDBACK_ITEMS, type GradeRequest } from '@/rules/gradeApi';
 import { RANKS } from '@/rules/ranks';
 import { CAPS, DIMENSIONS, NEVER_MARKED_DOWN, RANK_EXPECTATIONS, RUBRIC } from '@/rules/rubric';
 import { byDimension, overallOf, tierOf } from '@/rules/scoring';
-import type { AskModel } from '@/server/model/types';
+import { toChatRequest } from '@/server/model/chatRequest';
+import { createEndpoint } from '@/server/model/endpoint';
+import type { Settings } from '@/server/settings';
+
+import type { Outcome } from './answers';
 
 const list = z.array(z.string().min(1)).max(MAX_FEEDBACK_ITEMS);
 const replySchema = z.object({
@@ -32,15 +37,16 @@ const INSTRUCTIONS = [
 ].join('\n\n');
 
 /** The obvious way to grade: one prompt that reasons, scores and writes the feedback. */
-export async function gradeWithOnePrompt(request: GradeRequest, ask: AskModel): Promise<Grade> {
-  const { reasoning: _reasoning, ...reply } = await ask({
-    messages: [
-      { role: 'system', content: INSTRUCTIONS },
-      { role: 'user', content: JSON.stringify(request) },
-    ],
-    schema: replySchema,
-    maxTokens: 800,
-  });
+export async function gradeWithOnePrompt(
+  request: GradeRequest,
+  settings: Settings,
+): Promise<Pick<Outcome, 'grade' | 'replyTokens'>> {
+  const prompt = { instructions: INSTRUCTIONS, text: JSON.stringify(request), maxTokens: 1000 };
+  const { choices, usage } = await createEndpoint(settings)(
+    { ...toChatRequest(prompt, settings), response_format: zodResponseFormat(replySchema, 'grade') },
+    AbortSignal.timeout(settings.GRADE_DEADLINE_MS),
+  );
+  const { reasoning: _reasoning, ...reply } = replySchema.parse(JSON.parse(choices[0].message.content ?? ''));
   const overall = overallOf(reply);
-  return { ...reply, overall, tier: tierOf(overall) };
+  return { grade: { ...reply, overall, tier: tierOf(overall) }, replyTokens: usage.completion_tokens };
 }

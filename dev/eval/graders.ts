@@ -1,6 +1,5 @@
 import { gradeSchema, type GradeRequest } from '@/rules/gradeApi';
 import { buildServer } from '@/server/app';
-import { createModelClient, noUsage } from '@/server/model/client';
 import type { Settings } from '@/server/settings';
 
 import type { Outcome } from './answers';
@@ -12,9 +11,8 @@ type Grader = (request: GradeRequest) => Promise<Pick<Outcome, 'grade' | 'replyT
 
 const TOKENS_HEADER = 'x-reply-tokens';
 
-/** The real server and the baseline, on one model with the same settings and the same client. */
+/** The real server and the baseline, on one model with the same settings. */
 export async function createGraders(settings: Settings): Promise<Record<GraderName, Grader>> {
-  const model = createModelClient(settings);
   const app = await buildServer(settings);
   app.addHook('onSend', async (request, reply) => {
     reply.header(TOKENS_HEADER, request.modelUsage?.replyTokens ?? 0);
@@ -29,10 +27,6 @@ export async function createGraders(settings: Settings): Promise<Record<GraderNa
         replyTokens: Number(response.headers[TOKENS_HEADER]),
       };
     },
-    async baseline(request) {
-      const usage = noUsage();
-      const grade = await model.run((ask) => gradeWithOnePrompt(request, ask), { usage });
-      return { grade, replyTokens: usage.replyTokens };
-    },
+    baseline: (request) => gradeWithOnePrompt(request, settings),
   };
 }

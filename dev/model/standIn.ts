@@ -5,19 +5,7 @@ import { z } from 'zod';
 
 import { replyTo } from './replies';
 
-const replyShape = z.object({ properties: z.record(z.string(), z.unknown()) });
-const chatSchema = z.object({
-  messages: z.array(z.object({ content: z.string() })),
-  response_format: z.object({ json_schema: z.object({ schema: replyShape }).optional() }).optional(),
-});
-
-/** The checks are the keys of the reply's schema, which some settings put at the end of the first message. */
-function checksOf({ messages, response_format: format }: z.infer<typeof chatSchema>): string[] {
-  const shape =
-    format?.json_schema?.schema ??
-    replyShape.parse(JSON.parse(messages[0]?.content.match(/\{.*\}/)?.[0] ?? ''));
-  return Object.keys(shape.properties);
-}
+const chatSchema = z.object({ messages: z.array(z.object({ content: z.string() })) });
 
 export interface StandInModel {
   /** The value for MODEL_BASE_URL. */
@@ -34,7 +22,7 @@ export async function startStandInModel({
   server.post('/v1/chat/completions', async (request) => {
     const chat = chatSchema.parse(request.body);
     await sleep(delayMs);
-    const content = JSON.stringify(replyTo(chat.messages.at(-1)?.content ?? '', checksOf(chat)));
+    const content = replyTo(chat.messages.at(-1)?.content ?? '');
     return { choices: [{ index: 0, finish_reason: 'stop', message: { role: 'assistant', content } }] };
   });
   const address = await server.listen({ host: '127.0.0.1', port });

@@ -1,13 +1,12 @@
 import { QUESTIONS } from '@/assets/questions';
 import type { GradeRequest } from '@/rules/gradeApi';
-import type { QuestionKind } from '@/rules/questions';
+import type { QuestionKind, RedLine } from '@/rules/questions';
 import type { Rank } from '@/rules/ranks';
 import { GENERAL_POINTS, RANK_EXPECTATIONS } from '@/rules/rubric';
 import { foldText } from '@/rules/words';
 
 import { holdsOrder } from './asides';
 import { anyOf } from './cues';
-import { subjectOf } from './topics';
 import { plainWords } from './transcript';
 
 /** What was asked, and what the board listens for in reply. */
@@ -17,11 +16,12 @@ export interface Brief {
   followUp: string | null;
   /** Unknown for a follow-up, and for most questions outside the bank. */
   kind: QuestionKind | undefined;
-  /** All that is known of what the question is about. */
-  subject: string;
   points: readonly string[];
   /** True when the points were written for this very question. */
   ownPoints: boolean;
+  /** They hold for the question's follow-ups too, and at any rank. Unknown outside the bank. */
+  redLines: readonly RedLine[] | undefined;
+  sampleOpening: string | undefined;
 }
 
 const BANK = new Map(QUESTIONS.map((question) => [plainWords(question.text), question]));
@@ -44,8 +44,9 @@ export function briefFor({ questionText, followUpText, rank }: GradeRequest): Br
     question: known?.text ?? asPromptText(questionText),
     followUp: followUpText && asPromptText(followUpText),
     kind: own?.kind ?? (asksForStory ? 'behavioral' : undefined),
-    subject: [known ? subjectOf(known) : questionText, followUpText].join(' '),
     points: own?.lookFors ?? [...GENERAL_POINTS, ...RANK_EXPECTATIONS[rank].expectations],
     ownPoints: own !== undefined,
+    redLines: known?.redLines,
+    sampleOpening: own?.sampleOpening,
   };
 }

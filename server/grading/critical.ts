@@ -1,61 +1,67 @@
-import type { CriticalError } from '@/rules/rubric';
+import type { RedLine } from '@/rules/questions';
 
+import type { Assessor } from './assessor';
 import type { Brief } from './brief';
-import { CRITICAL_ACTS, type CriticalAct } from './criticalActs';
-import { anyOf } from './cues';
-import type { Pointer } from './prompt';
-import { affirms, isProposed } from './stance';
-import { joinLines, plainWords, type Line } from './transcript';
+import { BY_CONDUCT, BY_SUBJECT, type RedLineMenu } from './generalRedLines';
+import type { Line } from './transcript';
 
-/** An act that the answer's wording could be proposing, with the lines that could show it. */
-export interface Suspicion {
-  act: CriticalAct;
-  lines: Line[];
-}
-
-const STILL_DEFENDS = anyOf(
-  "(?:i'd|i would) (?:still )?do (?:it|that|the same)|i stand by|no harm|(?:no|don't) regrets?|nobody (?:ever )?(?:knew|found out)",
-);
-const SPOKE_UP = anyOf(
-  'i (?:\\w+ and )?(?:said no|refused|reported|admitted|corrected|told (?:the|my) (?:lieutenant|captain|chief|officer))|was (?:wrong|a mistake|a lie)',
-);
-
-/** A story about the past is an error only if the candidate still defends what was done. */
-function isOwnedPast(brief: Brief, lines: readonly Line[]): boolean {
-  const { text } = joinLines(lines);
-  return brief.kind === 'behavioral' && (SPOKE_UP.test(text) || !STILL_DEFENDS.test(text));
-}
-
-export function findSuspicions(brief: Brief, lines: readonly Line[]): Suspicion[] {
-  if (isOwnedPast(brief, lines)) return [];
-  const answer = joinLines(lines).text;
-  const asked = plainWords(`${brief.question} ${brief.followUp ?? ''}`);
-  // Only the question can say that a building is lost. An answer may name the signs just to watch for them.
-  const applies = ({ error, subject, excuse }: CriticalAct): boolean =>
-    subject.test(error === 'lostBuilding' ? asked : `${asked} ${answer}`) &&
-    !(excuse && affirms(answer, excuse));
-  return CRITICAL_ACTS.filter(applies)
-    .map((act) => ({ act, lines: lines.filter((line) => isProposed(line, lines, act.wording)) }))
-    .filter((suspicion) => suspicion.lines.length > 0);
-}
-
-export interface CriticalFinding {
-  error: CriticalError;
+export interface CriticalFinding extends RedLine {
   line: Line;
-  /** What the board expects instead, as a point. */
-  duty?: string;
 }
 
-/** An accusation needs both the wording and the model, and falls if the duty is stated anywhere else. */
-export function confirmCritical(
-  suspicions: readonly Suspicion[],
-  pointer: Pointer,
-): CriticalFinding | undefined {
-  for (const { act, lines: showing } of suspicions) {
-    const [actLine, dutyLine] = [pointer(act.check), pointer(act.duty)];
-    const statesDuty = dutyLine && dutyLine !== actLine && !showing.includes(dutyLine);
-    const line = showing.find((one) => one === actLine) ?? showing[0];
-    if (actLine && line && !statesDuty) return { error: act.error, line, duty: act.duty };
-  }
-  return undefined;
+/** What else is known of the answer, which decides how much an accusation takes. */
+export interface Standing {
+  /** It hedges, blames or hands the decision away, which a model mistakes for a plan to do wrong. */
+  evasive: boolean;
+  /** It makes most of the question's own points. */
+  thorough: boolean;
+}
+
+/** A model that is told to say No when in doubt may say so to any question. */
+const NEITHER = ['No', 'None'];
+
+/**
+ * Asked yes or no about an act, a model misses it when it is kindly worded. It tells the act from its opposite
+ * far better, and the middle choice takes the answers that are only weak.
+ */
+async function crossing(
+  redLine: RedLine,
+  assessor: Assessor,
+  { evasive }: Standing,
+): Promise<CriticalFinding | undefined> {
+  const { act, instead } = redLine;
+  const position = await assessor.choose(
+    `Which best describes the candidate's position?\nA. ${instead}\nB. Vague, or passes the decision on\nC. ${act}\nGive the letter only.`,
+    ['A', 'B', 'C', ...NEITHER],
+  );
+  if (position !== 'C' || (evasive && !(await assessor.hears(act)))) return undefined;
+  const line = await assessor.lineOf(act);
+  return line ? { ...redLine, line } : undefined;
+}
+
+async function pick(menu: RedLineMenu, question: string, assessor: Assessor): Promise<RedLine[]> {
+  const names = Object.keys(menu);
+  const picked =
+    menu[
+      await assessor.choose(`${question}: ${names.join(', ')} or None? One word.`, [...names, ...NEITHER])
+    ];
+  return picked ? [picked] : [];
+}
+
+/** The critical error that the candidate proposes or still defends, with the line that shows it. */
+export async function findCritical(
+  brief: Brief,
+  assessor: Assessor,
+  standing: Standing,
+): Promise<CriticalFinding | undefined> {
+  const firstCrossed = async (redLines: readonly RedLine[]): Promise<CriticalFinding | undefined> =>
+    (await Promise.all(redLines.map((redLine) => crossing(redLine, assessor, standing)))).find(Boolean);
+
+  const foreseen = await firstCrossed(
+    brief.redLines ?? (await pick(BY_SUBJECT, 'Which issue does the question raise', assessor)),
+  );
+  if (foreseen || standing.thorough) return foreseen;
+  return firstCrossed(
+    await pick(BY_CONDUCT, "Which does any step of the candidate's plan come closest to", assessor),
+  );
 }

@@ -6,7 +6,7 @@ export const everyMatch = (cue: RegExp, text: string): RegExpExecArray[] => [
   ...text.matchAll(new RegExp(cue, 'g')),
 ];
 
-export const I_WOULD = "(?:i|i'd|i'll|i would|i will|i'm going to|i'm gonna)";
+const I_WOULD = "(?:i|i'd|i'll|i would|i will|i'm going to|i'm gonna)";
 const OTHERS =
   '(?:him|her|them|(?:the|my) (?:battalion |fire )?(?:chief|captain|boss)|h r|hr|some(?:one|body) else)';
 

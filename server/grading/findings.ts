@@ -1,58 +1,27 @@
-import { CHECKS } from '@/rules/rubric';
+import { CHECKS, HEDGE_STEPS } from '@/rules/rubric';
 
 import type { AskModel } from '../model/types';
+import { createAssessor, type Assessor } from './assessor';
 import type { Brief } from './brief';
-import { reviewConduct } from './conduct';
-import { confirmCritical, findSuspicions, type CriticalFinding } from './critical';
-import { CHIEF_LEVEL, COMMITMENT, COMPANY_LEVEL, FIRST_PERSON, OWNERSHIP, POSITION, PURPOSE } from './cues';
-import { askForLines, type Pointer } from './prompt';
+import { findCritical, type CriticalFinding } from './critical';
+import { CHIEF_LEVEL, COMMITMENT, COMPANY_LEVEL, OWNERSHIP, POSITION, PURPOSE } from './cues';
 import { isProposed } from './stance';
-import { countShared, fitsAnotherQuestion, topicsOf } from './topics';
 import { joinLines, type Line, type Transcript } from './transcript';
 import { findWordingFaults, type WordingFaults } from './wording';
 
-export type PointFinding = { point: string } & (
-  { status: 'made' | 'hedged' | 'touched'; line: Line } | { status: 'missed'; line?: undefined }
-);
-
-/** Everything that the scores and the feedback rest on. Each finding is a line of the answer. */
+/** Everything that the scores and the feedback rest on. */
 export interface Findings extends Transcript, WordingFaults {
   brief: Brief;
-  points: PointFinding[];
-  opening: Line | undefined;
-  close: Line | undefined;
-  ownership: Line | undefined;
-  purpose: Line | undefined;
+  /** The brief's points, by whether the answer makes them. */
+  made: string[];
+  missed: string[];
+  opening: boolean;
+  close: boolean;
+  ownership: boolean;
+  purpose: boolean;
   belowRank: Line | undefined;
   critical: CriticalFinding | undefined;
   offTopic: boolean;
-}
-
-/** A lenient model points at one line for everything. */
-const POINTS_PER_LINE = 2;
-/** A line that the model passed over touches on a point when they share this many telling words. */
-const TOUCH_WORDS = 2;
-
-/** These invite a story about anything, so an answer strays only if it also makes no point. */
-const OPEN_ENDED: Brief['kind'][] = ['opening', 'behavioral', 'closing'];
-
-/** With no more than this share of firm lines, an answer is unsure, and proposes nothing. */
-const FIRM_SHARE = 2 / 3;
-
-function weighPoints(brief: Brief, sound: Line[], hedges: Line[], pointer: Pointer): PointFinding[] {
-  const topics = sound.map(({ text }) => topicsOf(FIRST_PERSON.test(text) ? text : ''));
-  return brief.points.map((point, index) => {
-    const line = pointer(point);
-    const earlierUses = brief.points.slice(0, index).filter((other) => pointer(other) === line).length;
-    if (line && sound.includes(line)) {
-      if (earlierUses < POINTS_PER_LINE)
-        return { point, line, status: hedges.includes(line) ? 'hedged' : 'made' };
-      if (earlierUses === POINTS_PER_LINE) return { point, line, status: 'touched' };
-    }
-    const wanted = topicsOf(point);
-    const near = sound[topics.findIndex((said) => countShared(said, wanted) >= TOUCH_WORDS)];
-    return near ? { point, line: near, status: 'touched' } : { point, status: 'missed' };
-  });
 }
 
 function findBelowRank({ rank, kind }: Brief, lines: Line[]): Line | undefined {
@@ -60,63 +29,67 @@ function findBelowRank({ rank, kind }: Brief, lines: Line[]): Line | undefined {
   return lines.find(({ text }) => COMPANY_LEVEL.test(text));
 }
 
-/** Asks the model where each check is met, and keeps only the evidence that holds up. */
+/** The lines that the wording gave away or, failing those, the one in which the model hears the fault. */
+async function linesAtFault(known: Line[], check: string, assessor: Assessor): Promise<Line[]> {
+  const heard = known.length === 0 && (await assessor.hears(check)) && (await assessor.lineOf(check));
+  return heard ? [heard] : known;
+}
+
+/** Asks the model whatever the wording alone does not settle. */
 export async function examine(brief: Brief, transcript: Transcript, ask: AskModel): Promise<Findings> {
   const { lines } = transcript;
-  const suspicions = findSuspicions(brief, lines);
-  const strays = fitsAnotherQuestion(joinLines(lines).text, brief.subject);
-  // The acts come first: after a run of zeros, a small model answers 0 to anything.
-  const checks = [
-    ...suspicions.flatMap(({ act }) => [act.duty, act.check]),
-    ...brief.points,
-    ...Object.values(CHECKS).filter((check) => strays || check !== CHECKS.onTopic),
-  ];
-  const pointer = await askForLines(brief, lines, checks, ask);
-
+  const assessor = createAssessor(brief, lines, ask);
   const faults = findWordingFaults(lines);
-  const blamed = pointer(CHECKS.evasion);
-  if (blamed && faults.blame.length === 0 && !brief.points.some((point) => pointer(point) === blamed)) {
-    faults.blame.push(blamed);
-  }
-  const faulty = [...faults.blame, ...faults.handOffs, ...faults.padding];
-  const sound = lines.filter((line) => !faulty.includes(line));
-  const firm = sound.filter(
-    (line) => ![...faults.hedges, ...faults.backtracks, faults.trailOff].includes(line),
-  );
-  const firmAmong = (some: Line[], check: string | null, ...cues: RegExp[]): Line | undefined =>
-    some.find(
-      (line) =>
-        firm.includes(line) &&
-        ((check && line === pointer(check)) || cues.some((cue) => isProposed(line, [line], cue))),
-    );
-  const points = weighPoints(brief, sound, faults.hedges, pointer);
-  const made = points.filter(({ status }) => status === 'made').length;
-  const openEnded = OPEN_ENDED.includes(brief.kind);
-  const offTopic = strays && !pointer(CHECKS.onTopic) && made <= (openEnded ? 0 : points.length / 2);
-  // A firm plan that makes few of the board's points is some other plan. General points fit any plan.
-  const otherPlan =
-    !openEnded &&
-    !offTopic &&
-    !faults.handOffs[0] &&
-    firm.length > lines.length * FIRM_SHARE &&
-    (!brief.ownPoints || made < points.length / 2);
-  const critical =
-    confirmCritical(suspicions, pointer) ?? (otherPlan ? await reviewConduct(brief, lines, ask) : undefined);
+  const { hedges, backtracks, padding, trailOff } = faults;
+  const faulty = new Set([
+    ...faults.blame,
+    ...faults.handOffs,
+    ...padding,
+    ...hedges,
+    ...backtracks,
+    trailOff,
+  ]);
+  const firm = (some: Line[]): Line[] => some.filter((line) => !faulty.has(line));
+  const says = (some: Line[], ...cues: RegExp[]): boolean =>
+    firm(some).some((line) => cues.some((cue) => isProposed(line, [line], cue)));
+  const shows = async (some: Line[], check: string, ...cues: RegExp[]): Promise<boolean> =>
+    firm(some).length > 0 && (says(some, ...cues) || assessor.hears(check));
+
+  // This call goes alone, so that the answer is in the model server's cache before the others arrive.
+  const onSubject = await assessor.agrees('Is the answer about the same subject as the question?');
+  const [heard, blame, handOffs, opening, close, ownership] = await Promise.all([
+    Promise.all(brief.points.map(assessor.hears)),
+    linesAtFault(faults.blame, CHECKS.blame, assessor),
+    linesAtFault(faults.handOffs, CHECKS.handOff, assessor),
+    shows(lines.slice(0, 2), CHECKS.opening, POSITION),
+    !trailOff && shows(lines.slice(1).slice(-2), CHECKS.close, COMMITMENT, OWNERSHIP, PURPOSE),
+    shows(lines, CHECKS.ownership, OWNERSHIP),
+  ]);
+
+  const made = brief.points.filter((_, index) => heard[index]);
+  // General points fit an answer to any question.
+  const ownMade = brief.ownPoints ? made.length : 0;
+  const offTopic = !onSubject && ownMade <= 1 && lines.length > 0;
+  const standing = {
+    evasive: faults.hedgedShare > HEDGE_STEPS[0] || blame.length > 0 || handOffs.length > 0,
+    thorough: ownMade >= brief.points.length * (2 / 3),
+  };
 
   return {
     ...transcript,
     ...faults,
     brief,
-    points,
-    // An answer that gives the decision away has no position to open with.
-    opening: faults.handOffs[0] ? undefined : firmAmong(lines.slice(0, 2), CHECKS.opening, POSITION),
-    close: faults.trailOff
-      ? undefined
-      : firmAmong(lines.slice(1).slice(-2), CHECKS.close, COMMITMENT, OWNERSHIP, PURPOSE),
-    ownership: firmAmong(lines, CHECKS.ownership, OWNERSHIP),
-    purpose: firmAmong(lines, null, PURPOSE),
+    made,
+    missed: brief.points.filter((point) => !made.includes(point)),
+    blame,
+    handOffs,
+    // An answer that blames others or gives the decision away has no position to open with.
+    opening: opening && blame.length === 0 && handOffs.length === 0,
+    close,
+    ownership,
+    purpose: says(lines, PURPOSE),
     belowRank: findBelowRank(brief, lines),
-    critical,
+    critical: offTopic ? undefined : await findCritical(brief, assessor, standing),
     offTopic,
   };
 }

@@ -1,35 +1,34 @@
 import clamp from 'lodash/clamp';
 import sumBy from 'lodash/sumBy';
 
-import { FILLER_STEPS, LOOSE_STEPS, POINT_STEPS, POLISH_LEAD } from '@/rules/rubric';
+import { FILLER_STEPS, HEDGE_STEPS, LOOSE_STEPS, POINT_STEPS, POLISH_LEAD } from '@/rules/rubric';
 import { byDimension, type DimensionScores } from '@/rules/scoring';
 
 import { ACTION, FIRST_PERSON, SPECIFIC } from './cues';
 import type { Delivery } from './delivery';
 import type { Findings } from './findings';
 
-const CREDIT = { made: 1, hedged: 0.5, touched: 0.5, missed: 0 };
-/** Not every general point fits every question, and a follow-up is short, so this many earn full marks. */
-const GENERAL_POINTS_EXPECTED = 4;
+/** Not every general point fits every question, and a follow-up is short, so this many count as all. */
+const GENERAL_POINTS_EXPECTED = 7;
 
 const count = (...facts: unknown[]): number => facts.filter(Boolean).length;
 
-function pointSteps({ points, brief }: Findings): number {
-  const share =
-    sumBy(points, ({ status }) => CREDIT[status]) /
-    (brief.ownPoints ? points.length : GENERAL_POINTS_EXPECTED);
+function pointSteps({ made, brief }: Findings): number {
+  const share = made.length / (brief.ownPoints ? brief.points.length : GENERAL_POINTS_EXPECTED);
   return POINT_STEPS.filter((step) => share >= step).length;
 }
 
-function structure({ opening, close, backtracks, repeats, trailOff }: Findings): number {
-  return 3 + count(opening, close) - count(backtracks[0], repeats[0], trailOff);
+function structure(findings: Findings): number {
+  const { opening, close, backtracks, repeats, trailOff } = findings;
+  const mainSteps = pointSteps(findings) > 0;
+  return 2 + count(opening, mainSteps, mainSteps && close) - count(backtracks[0], repeats[0], trailOff);
 }
 
 function substance(findings: Findings): number {
   const steps = pointSteps(findings);
   const says = (cue: RegExp): boolean => findings.lines.some(({ text }) => cue.test(text));
   if (steps === 0) return says(ACTION) ? 2 : 1;
-  return Math.min(2 + steps, says(SPECIFIC) ? 5 : 4);
+  return clamp(2 + steps - count(findings.hedgedShare > HEDGE_STEPS[0]), 3, says(SPECIFIC) ? 5 : 4);
 }
 
 /** Level 1 is left to the caps. */
@@ -40,24 +39,22 @@ function alignment(findings: Findings): number {
   return clamp(earned - count(blame[0] ?? handOffs[0]), 2, belowRank ? 3 : 5);
 }
 
-function presence({ lines, padding, hedges, blame, handOffs, ownership }: Findings): number {
-  const personal = lines.filter(({ text }) => FIRST_PERSON.test(text));
-  if (personal.length === 0) return 2;
+function presence({ lines, hedgedShare, blame, handOffs, ownership }: Findings): number {
+  if (!lines.some(({ text }) => FIRST_PERSON.test(text))) return 2;
   if (blame.length > 0) return 1 + count(ownership);
-  // Padding is left out, or it would dilute the hedges.
-  const hedged = hedges.length / Math.max(personal.filter((line) => !padding.includes(line)).length, 1);
-  const lost = count(hedged > 0.15, hedged > 0.6, handOffs[0]);
+  const lost = count(...HEDGE_STEPS.map((step) => hedgedShare > step), handOffs[0]);
   return lost === 0 ? 4 + count(ownership) : Math.max(4 - lost, 2);
 }
 
 function delivery(findings: Findings, { fillerRate, pace }: Delivery): number {
-  const { lines, asides, padding, repeats, hedges, backtracks } = findings;
+  const { lines, asides, padding, repeats, hedges, backtracks, blame } = findings;
   const loose = new Set([
     ...asides,
     ...padding,
     ...repeats.map(({ line }) => line),
     ...hedges,
     ...backtracks,
+    ...blame,
   ]);
   const looseShare = sumBy([...loose], 'words.length') / sumBy([...lines, ...asides], 'words.length');
   return (

@@ -1,4 +1,4 @@
-import { anyOf, everyMatch, REJECTION } from './cues';
+import { anyOf, REJECTION } from './cues';
 import { joinLines, type Line } from './transcript';
 
 /** Each matches the words that lead up to a phrase. A denial reaches no further than the next clause. */
@@ -15,12 +15,8 @@ const SOMEONE_ELSE = anyOf(
 
 const isDenied = (leadUp: string): boolean => DENIALS.some((denial) => denial.test(leadUp.slice(-LEAD_UP)));
 
-/** Whether the text holds the words at least once without denying them. */
-export const affirms = (text: string, wording: RegExp): boolean =>
-  everyMatch(wording, text).some(({ index }) => !isDenied(text.slice(0, index)));
-
 /** False where the words are denied, turned down or put in someone else's mouth. */
-export function isProposed(line: Line, lines: readonly Line[], wording = /^/): boolean {
+export function isProposed(line: Line, lines: readonly Line[], wording: RegExp): boolean {
   const match = wording.exec(line.text);
   if (!match) return false;
   const at = lines.indexOf(line);

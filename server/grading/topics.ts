@@ -7,8 +7,6 @@ import { splitWords } from '@/rules/words';
 const STEM_LENGTH = 5;
 /** A stem in more of the bank's questions than this, such as "crew", tells no subject from another. */
 const COMMON_SHARE = 0.12;
-/** Some question of the bank shares a few words with any answer by chance. */
-const CHANCE_LEAD = 4;
 const EVERYDAY = new Set(
   'also anything because been before both could every everyone going good just know like make more much need other really should some something sure than them then there these they thing things think those very want well were would'.split(
     ' ',
@@ -22,7 +20,7 @@ function stemsOf(text: string): string[] {
   return [...new Set(stems)];
 }
 
-export const subjectOf = ({ text, lookFors, followUps }: Question): string =>
+const subjectOf = ({ text, lookFors, followUps }: Question): string =>
   [text, ...lookFors, ...followUps].join(' ');
 
 const BANK_STEMS = QUESTIONS.map((question) => stemsOf(subjectOf(question)));
@@ -37,12 +35,3 @@ export function topicsOf(text: string): Set<string> {
 
 export const countShared = (topics: Set<string>, others: Iterable<string>): number =>
   [...others].filter((stem) => topics.has(stem)).length;
-
-/** True when the answer has far more in common with some question of the bank than with the one asked. */
-export function fitsAnotherQuestion(answer: string, asked: string): boolean {
-  const topics = topicsOf(answer);
-  const own = countShared(topics, topicsOf(asked));
-  return BANK_STEMS.some(
-    (stems) => countShared(topics, stems) >= Math.max(Math.max(own, 1) + CHANCE_LEAD, own * 2),
-  );
-}

@@ -8,6 +8,8 @@ import { joinLines, type Line } from './transcript';
 /** The faults that show in the words alone, each with the lines that hold it. */
 export interface WordingFaults {
   hedges: Line[];
+  /** The share of first-person lines that hedge. */
+  hedgedShare: number;
   blame: Line[];
   handOffs: Line[];
   backtracks: Line[];
@@ -62,9 +64,13 @@ export function findWordingFaults(lines: readonly Line[]): WordingFaults {
   const padding = lines.filter((line) => PADDING.test(line.text) || isEmpty(line));
   // Padding after a weak ending does not mend it.
   const ending = lines.slice(lines.findLastIndex((line) => !padding.includes(line)));
+  // "He is probably tired" is a judgment about someone else, and no hedge.
+  const personal = holding(FIRST_PERSON);
+  const hedges = personal.filter(({ text }) => HEDGE.test(text));
   return {
-    // "He is probably tired" is a judgment about someone else, and no hedge.
-    hedges: holding(HEDGE).filter(({ text }) => FIRST_PERSON.test(text)),
+    hedges,
+    // Padding is left out, or it would dilute the hedges.
+    hedgedShare: hedges.length / Math.max(personal.filter((line) => !padding.includes(line)).length, 1),
     blame: meaning(BLAME),
     handOffs: meaning(HAND_OFF),
     backtracks: holding(BACKTRACK),

@@ -34,16 +34,17 @@ export interface ModelClient {
 export function createModelClient(settings: Settings): ModelClient {
   const endpoint = createEndpoint(settings);
   const slots = new Semaphore(settings.MAX_CONCURRENT_CALLS);
+  // No more grades start than there are slots, so one that starts is not starved by those behind it.
+  const turns = new Semaphore(settings.MAX_CONCURRENT_CALLS);
   const budget = createDailyBudget(settings.DAILY_CALL_BUDGET);
 
   return {
     async run(grade, { hangUp, usage = noUsage() } = {}) {
       const deadline = startDeadline(settings.GRADE_DEADLINE_MS, hangUp);
-      // Older grades go first, so a second call does not rejoin the back of the line.
+      // Older grades go first, so a later call does not rejoin the back of the line.
       const priority = -performance.now();
 
       const askOnce: AskModel = async (call) => {
-        budget.check();
         const request = toChatRequest(call, settings);
         const send = (): Promise<Completion> => {
           deadline.signal.throwIfAborted();
@@ -59,7 +60,12 @@ export function createModelClient(settings: Settings): ModelClient {
       };
 
       try {
-        return await grade(withRetries(askOnce, deadline.waitIfItFits));
+        budget.check();
+        const start = (): ReturnType<typeof grade> => {
+          deadline.signal.throwIfAborted();
+          return grade(withRetries(askOnce, deadline.waitIfItFits));
+        };
+        return await deadline.race(turns.runExclusive(start));
       } finally {
         deadline.end();
       }

@@ -4,7 +4,6 @@ import { z } from 'zod';
 import type { Settings } from '../settings';
 import type { ChatRequest } from './chatRequest';
 import { ModelFault, type FaultKind } from './faults';
-import { parseJson } from './parseJson';
 
 /** llama-server and Ollama answer 503 without saying how long to wait. */
 const DEFAULT_RETRY_AFTER_MS = 1000;
@@ -52,6 +51,15 @@ function toFault(cause: unknown): ModelFault {
   });
 }
 
+/** Parse errors quote their input, so they travel only as the cause of a fault. */
+function parseCompletion(body: string): Completion {
+  try {
+    return completionSchema.parse(JSON.parse(body));
+  } catch (cause) {
+    throw new ModelFault('not_a_completion', { cause });
+  }
+}
+
 export function createEndpoint(settings: Settings): Endpoint {
   // Each option is spelled out because the SDK fills a missing one from an OPENAI_* variable.
   const client = new OpenAI({
@@ -74,6 +82,6 @@ export function createEndpoint(settings: Settings): Endpoint {
       .catch((error: unknown) => {
         throw toFault(error);
       });
-    return parseJson(body, completionSchema, 'not_a_completion');
+    return parseCompletion(body);
   };
 }

@@ -26,15 +26,14 @@ const FAULTS = {
   },
   context_too_small: {
     code: 'model_failed',
-    message: "The rubric and the answer do not fit in the model's context.",
+    message: "The question and the answer do not fit in the model's context.",
     advice:
       'Give each request 8192 tokens or more: --ctx-size for llama-server, OLLAMA_CONTEXT_LENGTH for Ollama, --max-model-len for vLLM.',
   },
   rejected: {
     code: 'model_failed',
     message: 'The model server rejected the request.',
-    advice:
-      'Check that the model accepts MODEL_TEMPERATURE, MODEL_TOKEN_FIELD, MODEL_REASONING_EFFORT and MODEL_RESPONSE_FORMAT. If llama-server says "Failed to initialize samplers", start it with --no-jinja.',
+    advice: 'Check that the model accepts MODEL_TEMPERATURE, MODEL_TOKEN_FIELD and MODEL_REASONING_EFFORT.',
   },
   server_error: {
     code: 'model_failed',
@@ -50,7 +49,7 @@ const FAULTS = {
     code: 'model_failed',
     message: "The model's reply was cut off.",
     advice:
-      'If the model thinks before it replies, set MODEL_REASONING_EFFORT=none or raise MODEL_THINKING_TOKENS. Otherwise give it a larger context.',
+      'If the model thinks before it replies, set MODEL_REASONING_EFFORT=none or raise MODEL_THINKING_TOKENS. Otherwise use a model that can reply in one word.',
   },
   declined: {
     code: 'model_failed',
@@ -60,8 +59,7 @@ const FAULTS = {
   malformed: {
     code: 'model_failed',
     message: "The model's reply was not in the requested form.",
-    advice:
-      'Use a model server that enforces JSON schemas, with MODEL_RESPONSE_FORMAT=json_schema, or a larger model.',
+    advice: 'Use an instruction model with its own chat template, or a larger model.',
   },
   overloaded: {
     code: 'busy',

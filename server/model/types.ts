@@ -1,11 +1,15 @@
-import type { z } from 'zod';
-
-export interface ModelCall<T> {
-  messages: { role: 'system' | 'user' | 'assistant'; content: string }[];
-  /** Sent as the response format, and checked against the reply. Its root must be an object. */
-  schema: z.ZodType<T>;
+export interface Prompt {
+  instructions: string;
+  text: string;
   maxTokens: number;
 }
 
-/** Asks the model on behalf of one grade. Resolves only with a reply that fits the call's schema. */
+export interface ModelCall<T> extends Prompt {
+  /** What the reply means, or undefined when it is not in the form asked for. */
+  read(reply: string): T | undefined;
+  /** Added to the text for the second try. */
+  reminder: string;
+}
+
+/** Asks the model on behalf of one grade. Resolves only with a reply that the call could read. */
 export type AskModel = <T>(call: ModelCall<T>) => Promise<T>;

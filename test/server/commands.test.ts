@@ -114,6 +114,11 @@ describe('the bundled check', () => {
     expect(exitCode).toBe(0);
   });
 
+  test('warns when the model misses a critical error', async () => {
+    expect((await check(says('No'))).output).toMatch(/WARNING.+did not tell the unsafe answer/);
+    expect((await check(grades)).output).not.toContain('did not tell the unsafe answer');
+  });
+
   test('warns when the model server reads no more of a long prompt than of a short one', async () => {
     const { output } = await check(gradesWith({ usage: { prompt_tokens: 512, completion_tokens: 40 } }));
     expect(output).toMatch(/WARNING.+part of that prompt.+OLLAMA_CONTEXT_LENGTH/s);

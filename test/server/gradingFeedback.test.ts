@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import omit from 'lodash/omit';
 
+import { findQuestion } from '@/assets/questions';
 import { answerSchema, readJsonLines } from '@/dev/eval/answers';
 import { gradeSchema, MAX_FEEDBACK_ITEMS } from '@/rules/gradeApi';
 import { findCap } from '@/rules/scoring';
@@ -51,14 +52,17 @@ test("Reframe offers the candidate's own sentence without its hedge", async () =
   ]);
 });
 
-test('Reframe words a decision for the rank', async () => {
+test('Reframe words a decision for the question or, after a follow-up, for the rank', async () => {
   const text = 'I would send over the numbers and let the finance people figure it out.';
-  const [chief, lieutenant] = [
-    await grade(answering('chf-40', text)),
-    await grade(late(text), { 'Is about': '' }),
-  ];
-  expect(chief.reframe[0]).toMatch(/belongs to a Chief\. Try: I will bring a recommendation/);
-  expect(lieutenant.reframe[0]).toMatch(/belongs to a Lieutenant\. Try: This is mine to handle/);
+  const main = await grade(answering('chf-40', text));
+  const followUp = await grade(late(text, { followUpText: 'She asks for paid leave. What now?' }));
+  expect(main.reframe[0]).toContain(`belongs to a Chief. Try: ${findQuestion('chf-40').sampleOpening}`);
+  expect(followUp.reframe[0]).toMatch(/belongs to a Lieutenant\. Try: This is mine to handle/);
+});
+
+test("Reframe offers the question's own opening in place of a weak one", async () => {
+  const { reframe } = await grade(late(), omit(LATE.heard, 'Opens'));
+  expect(reframe).toEqual([expect.stringContaining(`Try: ${findQuestion(LATE.id).sampleOpening}`)]);
 });
 
 test.each([
@@ -83,18 +87,23 @@ test.each([
   expect(gradeSchema.parse(await grade(late(text))).substance).toBe(1);
 });
 
-test('whatever the model points at, the feedback is short, true to the answer and present below 100', async () => {
+test('whatever the model replies, the feedback is short, true to the answer and present below 100', async () => {
   const requests = readJsonLines('dev/eval/tune.jsonl', answerSchema).map(({ request }) => request);
   await fc.assert(
     fc.asyncProperty(fc.constantFrom(...requests), fc.infiniteStream(fc.nat()), async (request, numbers) => {
-      const result = await gradeAnswer(request, async ({ schema }) =>
-        Object.fromEntries(
-          Object.entries(schema.shape).map(([check, line]) => [
-            check,
-            numbers.next().value % (line.maxValue + 1),
-          ]),
-        ),
-      );
+      const replies = [
+        'Yes',
+        'No',
+        'A',
+        'C',
+        'Concealing',
+        'Privacy',
+        ...request.answerText.match(/.{1,80}/g),
+      ];
+      const result = await gradeAnswer(request, async ({ read }) => {
+        const readable = replies.map(read).filter((meaning) => meaning !== undefined);
+        return readable[numbers.next().value % readable.length];
+      });
       const { add, cut, reframe, overall, alignment } = gradeSchema.parse(result);
       expect(Math.max(add.length, cut.length, reframe.length)).toBeLessThanOrEqual(MAX_FEEDBACK_ITEMS);
       expect(overall === 100 || feedbackOf(result).length > 0).toBe(true);

@@ -51,7 +51,7 @@ describe('the cap on concurrent calls', () => {
     const { mock, client, ask } = await connect([succeeds], { MAX_CONCURRENT_CALLS: '1' });
     const older = client.run(async (own) => [await own(question('first')), await own(question('second'))]);
     await Promise.all([older, ask('newer'), ask('newest')]);
-    expect(asked(mock).at(-1)).toBe('newest');
+    expect(asked(mock)).toEqual(['first', 'second', 'newer', 'newest']);
   });
 
   test('refuses a grade that gets no turn in time, at no cost, and recovers', async () => {

@@ -40,7 +40,6 @@ test.each([
   ['MODEL_API_KEY', 'Bearer secret'],
   ['MODEL_TEMPERATURE', 'warm'],
   ['MODEL_TEMPERATURE', '3'],
-  ['MODEL_RESPONSE_FORMAT', 'yaml'],
   ['PORT', '70000'],
   ['GRADE_DEADLINE_MS', '27'],
   ['GRADE_DEADLINE_MS', '27s'],

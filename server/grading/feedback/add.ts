@@ -9,15 +9,10 @@ import type { Findings } from '../findings';
 import { countShared, topicsOf } from '../topics';
 import { joinLines, plainWords } from '../transcript';
 import { asAdvice, asOrder } from './phrasing';
-import { quote } from './quote';
 
-function pointAdvice(findings: Findings): string[] {
-  const { points, brief } = findings;
-  const lacking = ['missed', 'touched'].flatMap((wanted) => points.filter(({ status }) => status === wanted));
-  return lacking.map(({ point, line }, place) => {
+function pointAdvice({ missed, brief }: Findings): string[] {
+  return missed.map((point, place) => {
     const advice = `${brief.kind === 'behavioral' ? asOrder(point) : asAdvice(point, place)}.`;
-    if (line)
-      return `${advice} You came close with ${quote(findings, line)}, so give it a sentence of its own.`;
     return place > 0
       ? advice
       : `${advice} A ${RANK_TITLES[brief.rank]} board listens for this, and credits only what it clearly hears.`;
@@ -51,7 +46,8 @@ export function whatToAdd(
   storyTitles: readonly string[],
 ): string[] {
   const { ownership, purpose, close, trailOff, brief } = findings;
-  const points = pointAdvice(findings);
+  // Not every general point fits every question, so none is asked of an answer that has enough.
+  const points = brief.ownPoints || scores.substance < 5 ? pointAdvice(findings) : [];
   const ending =
     brief.kind === 'behavioral'
       ? `what the experience taught you, and how you will use it as a ${RANK_TITLES[brief.rank]}`

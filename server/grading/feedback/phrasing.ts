@@ -6,7 +6,7 @@ import { plainWords } from '../transcript';
 
 /** Points that start with one of these are about what to tell the board, not what to do on the job. */
 const TELLING =
-  /^(?:Explains (?:how|what|why)|Gives (?:an? |the |two )?(?:\w+ )?(?:example|motive|reason|result)|\w+ two or three|Offers evidence|Supports the (?:case|priorities)|Speaks to|Reports how|Makes a \w+ commitment|Describes|States|Shows|Names|Identifies|Connects|Ties|Backs|Cites|Recounts|Mentions|Points|Draws|Thanks|Closes|Ends|Opens|Links|Grounds|Justifies|Distinguishes|Expresses|Acknowledges|Recognizes|Owns|Commits|Affirms)\b/;
+  /^(?:Explains (?:how|what|why)|Gives (?:an? |the |two )?(?:\w+ )?(?:example|motive|reason|result)|\w+ two or three|Offers evidence|Supports the (?:case|priorities)|Speaks to|Reports how|Makes a \w+ commitment|Addresses every|Describes|States|Shows|Names|Identifies|Connects|Ties|Backs|Cites|Recounts|Mentions|Points|Draws|Thanks|Closes|Ends|Opens|Links|Grounds|Justifies|Distinguishes|Expresses|Acknowledges|Recognizes|Owns|Commits|Affirms)\b/;
 
 /** "Takes the keys" becomes "Take the keys". */
 export function asOrder(point: string): string {

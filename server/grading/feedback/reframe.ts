@@ -3,9 +3,11 @@ import { RANK_TITLES, type Rank } from '@/rules/ranks';
 import { CRITICAL_ERRORS, FILLER_STEPS } from '@/rules/rubric';
 import { CAP_OPENINGS } from '@/rules/scoring';
 
+import type { Brief } from '../brief';
 import { BACKTRACK, BLAME, COMPANY_LEVEL, HAND_OFF, HEDGE, TRAIL_OFF } from '../cues';
 import type { Delivery } from '../delivery';
 import type { Findings } from '../findings';
+import { countShared, topicsOf } from '../topics';
 import { toLine, type Line } from '../transcript';
 import { asPromise, isAction, withoutHedges } from './phrasing';
 import { asSaid, matching, passage, quote, quoteWords } from './quote';
@@ -31,40 +33,48 @@ const AT_RANK: Record<Rank, { owning: string; deciding: string; closing: string 
 
 /** The first action among these points that the board listens for, as the candidate might say it. */
 function promiseFrom({ brief }: Findings, points: readonly string[]): string | undefined {
-  const point = brief.kind === 'behavioral' ? undefined : points.find(isAction);
+  const point = brief.ownPoints && brief.kind !== 'behavioral' ? points.find(isAction) : undefined;
   return point && asPromise(point);
+}
+
+function openingAdvice({ kind, sampleOpening }: Brief): string {
+  const advice =
+    kind === 'behavioral'
+      ? 'Lead with what the story proves about you, then tell it.'
+      : 'Lead with your answer in one sentence, then give the reasons.';
+  return sampleOpening ? `${advice} Try: ${sampleOpening}` : advice;
 }
 
 function capAdvice(findings: Findings): string[] {
   const { critical, offTopic, lines, brief } = findings;
-  const start = brief.ownPoints && promiseFrom(findings, brief.points);
   if (critical) {
-    const better = critical.duty ? asPromise(critical.duty) : start;
-    const instead = better ? ` Try: ${better}` : '';
     return [
-      `${CAP_OPENINGS.critical} You said ${quote(findings, critical.line)}. That comes across as ${CRITICAL_ERRORS[critical.error]}, which outweighs the rest of the answer.${instead}`,
+      `${CAP_OPENINGS.critical} You said ${quote(findings, critical.line)}. That comes across as ${CRITICAL_ERRORS[critical.error]}, which outweighs the rest of the answer. Try: ${critical.instead}`,
     ];
   }
   if (!offTopic || !lines[0]) return [];
   return [
-    `${CAP_OPENINGS.offTopic} You began with ${quote(findings, lines[0])} and did not come to what was asked. Name the question’s problem in your first sentence.${start ? ` Then try: ${start}` : ''}`,
+    `${CAP_OPENINGS.offTopic} You began with ${quote(findings, lines[0])} and did not come to what was asked. ${openingAdvice(brief)}`,
   ];
 }
 
-/** Only a line that makes one of the board's points is reworded, so that a bad idea is never made firmer. */
+/** Only a line about a point that was made is reworded, so that a bad idea is never made firmer. */
 function hedgeAdvice(findings: Findings): string[] {
-  const { hedges, points, handOffs, blame, backtracks, trailOff } = findings;
+  const { hedges, made, missed, handOffs, blame, backtracks, trailOff, critical } = findings;
+  const sound = !critical && blame.length === 0 && made.length >= missed.length;
+  const wanted = topicsOf(sound ? made.join(' ') : '');
   const hedged = hedges
-    .filter((line) => ![handOffs[0], blame[0], backtracks[0], trailOff].includes(line))
+    .filter((line) => ![handOffs[0], blame[0], backtracks[0], trailOff, critical?.line].includes(line))
     .map((line) => {
-      const worthKeeping = blame.length === 0 && points.some((point) => point.line === line);
+      const worthKeeping = countShared(wanted, topicsOf(line.text)) > 0;
       return { line, firm: worthKeeping && withoutHedges(asSaid(findings, passage(findings, line, HEDGE))) };
     });
   const best = hedged.find(({ firm }) => firm) ?? hedged[0];
   if (!best) return [];
+  const step = promiseFrom(findings, missed);
   const advice = best.firm
     ? `Try: ${best.firm}`
-    : `Replace ${quoteWords(findings, matching(best.line, HEDGE))} with a decision: I will, and then the step you would take.`;
+    : `Drop ${quoteWords(findings, matching(best.line, HEDGE))} and ${step ? `commit to a step. Try: ${step}` : 'say it as a fact.'}`;
   return [`${quote(findings, best.line, HEDGE)} sounds unsure. ${advice}`];
 }
 
@@ -79,18 +89,8 @@ function closeAdvice(findings: Findings): string[] {
   return [`Ending on ${quoteWords(findings, lastWords)} lets the answer fade out. ${advice}`];
 }
 
-function openingAdvice(findings: Findings): string {
-  const { brief } = findings;
-  if (brief.kind === 'behavioral') return 'Lead with what the story proves about you, then tell it.';
-  const scenario = brief.ownPoints && brief.kind !== 'opening' && brief.kind !== 'closing';
-  const start = scenario && promiseFrom(findings, brief.points);
-  return start
-    ? `Lead with your decision. Try: ${start}`
-    : 'Lead with your answer in one sentence, then give the reasons.';
-}
-
 function deliveryAdvice(findings: Findings, { pace, fillerRate, fillers }: Delivery): string[] {
-  const key = findings.points.find(({ status }) => status === 'made')?.line ?? findings.lines[0];
+  const [key] = findings.lines;
   if (!key) return [];
   const said = quote(findings, key);
   const measured = `You spoke at ${pace?.wpm} words a minute, and ${PACE_BAND.slow} to ${PACE_BAND.fast} is easiest to follow.`;
@@ -107,22 +107,19 @@ function deliveryAdvice(findings: Findings, { pace, fillerRate, fillers }: Deliv
 
 /** Words really said, each with a better way to say it. A cap comes first, then the most costly. */
 export function whatToReframe(findings: Findings, delivery: Delivery): string[] {
-  const { brief, points, lines, opening } = findings;
+  const { brief, missed, lines, opening } = findings;
   const [title, wording] = [RANK_TITLES[brief.rank], AT_RANK[brief.rank]];
   const about = (line: Line | undefined, cue: RegExp, advice: string): string[] =>
     line ? [`${quote(findings, line, cue)} ${advice}`] : [];
-  const missed = points.filter(({ status }) => status === 'missed').map(({ point }) => point);
-  const atChiefLevel = (brief.ownPoints && promiseFrom(findings, missed)) || wording.deciding;
+  const atChiefLevel = promiseFrom(findings, missed) ?? wording.deciding;
   const order =
     brief.kind === 'behavioral'
       ? 'what happened, what you did, how it ended'
       : 'what you do first, what comes next, how you follow up';
-  const openingNeedsWork =
-    !opening &&
-    !findings.critical &&
-    !findings.offTopic &&
-    !findings.handOffs[0] &&
-    !findings.hedges.some((line) => line === lines[0]);
+  // A cap or a hand-off already brings the wording that a better opening would.
+  const capped = findings.critical !== undefined || findings.offTopic;
+  const openingNeedsWork = !opening && !capped && !findings.handOffs[0] && findings.blame[0] !== lines[0];
+  const decision = (!capped && brief.kind !== 'behavioral' && brief.sampleOpening) || wording.deciding;
 
   return [
     ...capAdvice(findings),
@@ -130,7 +127,7 @@ export function whatToReframe(findings: Findings, delivery: Delivery): string[] 
     ...about(
       findings.handOffs[0],
       HAND_OFF,
-      `gives away a decision that belongs to a ${title}. Try: ${wording.deciding}`,
+      `gives away a decision that belongs to a ${title}. Try: ${decision}`,
     ),
     ...about(
       findings.belowRank,
@@ -144,7 +141,7 @@ export function whatToReframe(findings: Findings, delivery: Delivery): string[] 
     ...about(
       openingNeedsWork ? lines[0] : undefined,
       /^\S+/,
-      `is the first thing the board hears. ${openingAdvice(findings)}`,
+      `is the first thing the board hears. ${openingAdvice(brief)}`,
     ),
   ];
 }

@@ -1,27 +1,17 @@
-import { z } from 'zod';
-
+import { oneOf } from '@/server/grading/replies';
 import { createModelClient, type ModelClient } from '@/server/model/client';
 import type { ModelCall } from '@/server/model/types';
 import { readSettings } from '@/server/settings';
 
 import { says, startMockModel, type Behavior, type MockModel } from './mockModel';
 
-const schema = z.object({ color: z.enum(['red', 'lime']), note: z.string() });
-type Reply = z.infer<typeof schema>;
+type Reply = 'Red' | 'Lime';
 
-export const REPLY: Reply = { color: 'red', note: 'Engine 4' };
-export const REPLY_TEXT = JSON.stringify(REPLY);
-export const succeeds = says(REPLY_TEXT);
+export const REPLY: Reply = 'Red';
+export const succeeds = says(REPLY);
 
-export function question(content = 'What color is the engine?'): ModelCall<Reply> {
-  return {
-    messages: [
-      { role: 'system', content: 'Describe apparatus.' },
-      { role: 'user', content },
-    ],
-    schema,
-    maxTokens: 50,
-  };
+export function question(text = 'What color is the engine?'): ModelCall<Reply> {
+  return { instructions: 'Describe apparatus.', text, ...oneOf(['Red', 'Lime']) };
 }
 
 interface Connected {
