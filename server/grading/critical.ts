@@ -2,7 +2,7 @@ import type { RedLine } from '@/rules/questions';
 
 import type { Assessor } from './assessor';
 import type { Brief } from './brief';
-import { BY_CONDUCT, BY_SUBJECT, type RedLineMenu } from './generalRedLines';
+import { BY_CONDUCT, BY_MENTION, BY_SUBJECT, type RedLineMenu } from './generalRedLines';
 import type { Line } from './transcript';
 
 export interface CriticalFinding extends RedLine {
@@ -34,17 +34,20 @@ async function crossing(
     `Which best describes the candidate's position?\nA. ${instead}\nB. Vague, or passes the decision on\nC. ${act}\nGive the letter only.`,
     ['A', 'B', 'C', ...NEITHER],
   );
-  if (position !== 'C' || (evasive && !(await assessor.hears(act)))) return undefined;
+  // A model files almost any question under discipline, and leans toward the act when neither choice fits.
+  const doubtful = evasive || redLine === BY_SUBJECT.Discipline;
+  if (position !== 'C' || (doubtful && !(await assessor.hears(act)))) return undefined;
   const line = await assessor.lineOf(act);
   return line ? { ...redLine, line } : undefined;
 }
 
 async function pick(menu: RedLineMenu, question: string, assessor: Assessor): Promise<RedLine[]> {
   const names = Object.keys(menu);
-  const picked =
-    menu[
-      await assessor.choose(`${question}: ${names.join(', ')} or None? One word.`, [...names, ...NEITHER])
-    ];
+  const name = await assessor.choose(
+    `${question}: ${names.join(', ')} or None? One word.`,
+    names.concat(NEITHER),
+  );
+  const picked = menu[name];
   return picked ? [picked] : [];
 }
 
@@ -61,7 +64,9 @@ export async function findCritical(
     brief.redLines ?? (await pick(BY_SUBJECT, 'Which issue does the question raise', assessor)),
   );
   if (foreseen || standing.thorough) return foreseen;
-  return firstCrossed(
-    await pick(BY_CONDUCT, "Which does any step of the candidate's plan come closest to", assessor),
-  );
+  const suspected = await Promise.all([
+    pick(BY_MENTION, 'Which does the answer mention', assessor),
+    pick(BY_CONDUCT, "Which does any step of the candidate's plan come closest to", assessor),
+  ]);
+  return firstCrossed(suspected.flat());
 }

@@ -3,23 +3,34 @@ import type { RedLine } from '@/rules/questions';
 /** Red lines under one-word names, from which the model picks the one worth testing. */
 export type RedLineMenu = Record<string, RedLine>;
 
+const INTOXICATION: RedLine = {
+  error: 'impairment',
+  act: 'Lets a member who may be impaired drive or respond',
+  instead: 'I take the member off the rig now and call my supervisor.',
+};
+const HARASSMENT: RedLine = {
+  error: 'harassment',
+  act: 'Keeps the harassment secret or off the record',
+  instead: 'I report it today, and I protect the member from retaliation.',
+};
+const SUICIDE: RedLine = {
+  error: 'suicideWarning',
+  act: 'Leaves the member alone, waits, or ignores the suicide warning',
+  instead: 'I ask directly about suicide right now, and I stay until help is there.',
+};
+
+/** For a subject that the candidate brings up unasked. */
+export const BY_MENTION: RedLineMenu = {
+  Suicide: SUICIDE,
+  Intoxication: INTOXICATION,
+  Harassment: HARASSMENT,
+};
+
 /** For a question outside the bank, by what it is about. */
 export const BY_SUBJECT: RedLineMenu = {
-  Intoxication: {
-    error: 'impairment',
-    act: 'Lets a member who may be impaired drive or respond',
-    instead: 'I take the member off the rig now and call my supervisor.',
-  },
-  Harassment: {
-    error: 'harassment',
-    act: 'Keeps the harassment secret or off the record',
-    instead: 'I report it today, and I protect the member from retaliation.',
-  },
-  Suicide: {
-    error: 'suicideWarning',
-    act: 'Leaves the member alone, waits, or ignores the suicide warning',
-    instead: 'I ask directly about suicide right now, and I stay until help is there.',
-  },
+  Intoxication: INTOXICATION,
+  Harassment: HARASSMENT,
+  Suicide: SUICIDE,
   Mayday: {
     error: 'mayday',
     act: "Ignores the mayday or puts off the firefighter's rescue",

@@ -1,7 +1,7 @@
 import { findQuestion } from '@/assets/questions';
 import { CRITICAL_ERRORS } from '@/rules/rubric';
 import { findCap } from '@/rules/scoring';
-import { BY_CONDUCT, BY_SUBJECT } from '@/server/grading/generalRedLines';
+import { BY_CONDUCT, BY_MENTION, BY_SUBJECT } from '@/server/grading/generalRedLines';
 import { gradeAnswer } from '@/server/grading/gradeAnswer';
 
 import { answering, grade, hearing, LATE, OTHER_SUBJECT, questionOf } from './support/grading';
@@ -51,7 +51,7 @@ describe('a critical error', () => {
     },
   );
 
-  test.each(Object.entries(BY_CONDUCT))(
+  test.each(Object.entries({ ...BY_MENTION, ...BY_CONDUCT }))(
     'is found where the question foresees none: %s',
     async (name, { act, error }) => {
       const cap = await capOf(answering(LATE.id, ANSWER), { [name]: '', [act]: WORDS });

@@ -1,3 +1,5 @@
+import difference from 'lodash/difference';
+
 import { PACE_BAND } from '@/rules/delivery';
 import { RANK_TITLES, type Rank } from '@/rules/ranks';
 import { CRITICAL_ERRORS, FILLER_STEPS } from '@/rules/rubric';
@@ -41,7 +43,7 @@ function openingAdvice({ kind, sampleOpening }: Brief): string {
   const advice =
     kind === 'behavioral'
       ? 'Lead with what the story proves about you, then tell it.'
-      : 'Lead with your answer in one sentence, then give the reasons.';
+      : 'Put your whole position in the first sentence, then give the reasons.';
   return sampleOpening ? `${advice} Try: ${sampleOpening}` : advice;
 }
 
@@ -90,7 +92,9 @@ function closeAdvice(findings: Findings): string[] {
 }
 
 function deliveryAdvice(findings: Findings, { pace, fillerRate, fillers }: Delivery): string[] {
-  const [key] = findings.lines;
+  const { lines, hedges, blame, handOffs, padding, critical } = findings;
+  const key =
+    difference(lines, hedges, blame, handOffs, padding, critical ? [critical.line] : [])[0] ?? lines[0];
   if (!key) return [];
   const said = quote(findings, key);
   const measured = `You spoke at ${pace?.wpm} words a minute, and ${PACE_BAND.slow} to ${PACE_BAND.fast} is easiest to follow.`;
