@@ -16,7 +16,7 @@ export function LookFors({ prompt, startOpen }: { prompt: Prompt; startOpen?: bo
         {question.lookFors.map((text) => (
           <Point key={text} icon="ear-outline" ink="primary" text={text} />
         ))}
-        {question.redLines.length > 0 && <Copy kind="label">What fails the answer</Copy>}
+        {question.redLines.length > 0 && <Copy kind="label">What would fail an answer</Copy>}
         {question.redLines.map(({ act }) => (
           <Point key={act} icon="close-circle-outline" ink="danger" text={act} />
         ))}
