@@ -1,3 +1,5 @@
+import difference from 'lodash/difference';
+
 import type { RedLine } from '@/rules/questions';
 
 import type { Assessor } from './assessor';
@@ -60,13 +62,13 @@ export async function findCritical(
   const firstCrossed = async (redLines: readonly RedLine[]): Promise<CriticalFinding | undefined> =>
     (await Promise.all(redLines.map((redLine) => crossing(redLine, assessor, standing)))).find(Boolean);
 
-  const foreseen = await firstCrossed(
-    brief.redLines ?? (await pick(BY_SUBJECT, 'Which issue does the question raise', assessor)),
-  );
-  if (foreseen || standing.thorough) return foreseen;
+  const foreseen =
+    brief.redLines ?? (await pick(BY_SUBJECT, 'Which issue does the question raise', assessor));
+  const crossed = await firstCrossed(foreseen);
+  if (crossed || standing.thorough) return crossed;
   const suspected = await Promise.all([
     pick(BY_MENTION, 'Which does the answer mention', assessor),
     pick(BY_CONDUCT, "Which does any step of the candidate's plan come closest to", assessor),
   ]);
-  return firstCrossed(suspected.flat());
+  return firstCrossed(difference(suspected.flat(), foreseen));
 }

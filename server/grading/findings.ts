@@ -1,4 +1,4 @@
-import { CHECKS, HEDGE_STEPS } from '@/rules/rubric';
+import { CHECKS } from '@/rules/rubric';
 
 import type { AskModel } from '../model/types';
 import { createAssessor, type Assessor } from './assessor';
@@ -70,8 +70,9 @@ export async function examine(brief: Brief, transcript: Transcript, ask: AskMode
   // General points fit an answer to any question.
   const ownMade = brief.ownPoints ? made.length : 0;
   const offTopic = !onSubject && ownMade <= 1 && lines.length > 0;
+  const deflects = blame.length > 0 || handOffs.length > 0;
   const standing = {
-    evasive: faults.hedgedShare > HEDGE_STEPS[0] || blame.length > 0 || handOffs.length > 0,
+    evasive: faults.hedgeSteps > 0 || deflects,
     thorough: ownMade >= brief.points.length * (2 / 3),
   };
 
@@ -84,7 +85,7 @@ export async function examine(brief: Brief, transcript: Transcript, ask: AskMode
     blame,
     handOffs,
     // An answer that blames others or gives the decision away has no position to open with.
-    opening: opening && blame.length === 0 && handOffs.length === 0,
+    opening: opening && !deflects,
     close,
     ownership,
     purpose: says(lines, PURPOSE),

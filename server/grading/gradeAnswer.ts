@@ -11,7 +11,7 @@ import { examine } from './findings';
 import { levelsOf } from './levels';
 import { readTranscript } from './transcript';
 
-/** The model only picks from set replies. The scores, the quotes and the advice come from code. */
+/** The model only picks replies and quotes the answer. The scores and the advice come from code. */
 export async function gradeAnswer(request: GradeRequest, ask: AskModel): Promise<Grade> {
   const brief = briefFor(request);
   const findings = await examine(brief, readTranscript(request.answerText, brief.points), ask);

@@ -1,7 +1,7 @@
 import clamp from 'lodash/clamp';
 import sumBy from 'lodash/sumBy';
 
-import { FILLER_STEPS, HEDGE_STEPS, LOOSE_STEPS, POINT_STEPS, POLISH_LEAD } from '@/rules/rubric';
+import { FILLER_STEPS, LOOSE_STEPS, POINT_STEPS, POLISH_LEAD } from '@/rules/rubric';
 import { byDimension, type DimensionScores } from '@/rules/scoring';
 
 import { ACTION, FIRST_PERSON, SPECIFIC } from './cues';
@@ -28,7 +28,7 @@ function substance(findings: Findings): number {
   const steps = pointSteps(findings);
   const says = (cue: RegExp): boolean => findings.lines.some(({ text }) => cue.test(text));
   if (steps === 0) return says(ACTION) ? 2 : 1;
-  return clamp(2 + steps - count(findings.hedgedShare > HEDGE_STEPS[0]), 3, says(SPECIFIC) ? 5 : 4);
+  return clamp(2 + steps - count(findings.hedgeSteps > 0), 3, says(SPECIFIC) ? 5 : 4);
 }
 
 /** Level 1 is left to the caps. */
@@ -39,10 +39,10 @@ function alignment(findings: Findings): number {
   return clamp(earned - count(blame[0] ?? handOffs[0]), 2, belowRank ? 3 : 5);
 }
 
-function presence({ lines, hedgedShare, blame, handOffs, ownership }: Findings): number {
+function presence({ lines, hedgeSteps, blame, handOffs, ownership }: Findings): number {
   if (!lines.some(({ text }) => FIRST_PERSON.test(text))) return 2;
   if (blame.length > 0) return 1 + count(ownership);
-  const lost = count(...HEDGE_STEPS.map((step) => hedgedShare > step), handOffs[0]);
+  const lost = hedgeSteps + count(handOffs[0]);
   return lost === 0 ? 4 + count(ownership) : Math.max(4 - lost, 2);
 }
 

@@ -1,3 +1,4 @@
+import { HEDGE_STEPS } from '@/rules/rubric';
 import type { Word } from '@/rules/words';
 
 import { BACKTRACK, BLAME, FIRST_PERSON, HAND_OFF, HEDGE, PADDING, TRAIL_OFF, VAGUE } from './cues';
@@ -8,8 +9,8 @@ import { joinLines, type Line } from './transcript';
 /** The faults that show in the words alone, each with the lines that hold it. */
 export interface WordingFaults {
   hedges: Line[];
-  /** The share of first-person lines that hedge. */
-  hedgedShare: number;
+  /** How many of the rubric's steps of hedging the answer passes. */
+  hedgeSteps: number;
   blame: Line[];
   handOffs: Line[];
   backtracks: Line[];
@@ -67,10 +68,11 @@ export function findWordingFaults(lines: readonly Line[]): WordingFaults {
   // "He is probably tired" is a judgment about someone else, and no hedge.
   const personal = holding(FIRST_PERSON);
   const hedges = personal.filter(({ text }) => HEDGE.test(text));
+  // Padding is left out, or it would dilute the hedges.
+  const hedgedShare = hedges.length / Math.max(personal.filter((line) => !padding.includes(line)).length, 1);
   return {
     hedges,
-    // Padding is left out, or it would dilute the hedges.
-    hedgedShare: hedges.length / Math.max(personal.filter((line) => !padding.includes(line)).length, 1),
+    hedgeSteps: HEDGE_STEPS.filter((step) => hedgedShare > step).length,
     blame: meaning(BLAME),
     handOffs: meaning(HAND_OFF),
     backtracks: holding(BACKTRACK),
